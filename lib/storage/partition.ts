@@ -1,0 +1,101 @@
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordReference,
+} from '@/lib/domain/records/collections';
+
+import { PendingQueue } from './pendingQueue';
+import { SnapshotMap } from './snapshotMap';
+import { getRecordPath } from './storageKeys';
+import {
+  getPhotoKey,
+  type PhotoTask,
+  type PullCursor,
+  type RecordEntry,
+  type StoredRecord,
+  type StoredVersion,
+} from './storedValues';
+
+/**
+ * The in-memory copy of one owner's stored data. It is updated in place, so
+ * the cost of a save does not depend on the record count.
+ */
+export class Partition {
+  readonly pendingQueue = new PendingQueue();
+  readonly cursors = new Map<CollectionName, PullCursor>();
+  /** The paths of the quarantined records that have no readable version. */
+  readonly unreadablePaths = new Set<string>();
+
+  private readonly records = Object.fromEntries(
+    COLLECTION_NAMES.map((collection) => [collection, new SnapshotMap()])
+  ) as Record<CollectionName, SnapshotMap<StoredVersion>>;
+  private readonly tombstones = new Map<string, StoredVersion>();
+  private readonly photoTasks = new SnapshotMap<PhotoTask>();
+
+  constructor(readonly ownerId: string) {}
+
+  /** Returns the same array until `collection` changes. */
+  listRecords<Name extends CollectionName>(
+    collection: Name
+  ): readonly StoredRecord<Name>[] {
+    return this.records[collection].listValues() as StoredRecord<Name>[];
+  }
+
+  getRecord<Name extends CollectionName>(
+    collection: Name,
+    id: string
+  ): StoredRecord<Name> | undefined {
+    return this.records[collection].get(id) as StoredRecord<Name> | undefined;
+  }
+
+  /** Returns the record or its tombstone. */
+  getVersion(reference: RecordReference): StoredVersion | undefined {
+    return (
+      this.records[reference.collection].get(reference.id) ??
+      this.tombstones.get(getRecordPath(reference))
+    );
+  }
+
+  setVersion({ collection, record }: RecordEntry): void {
+    const reference = { collection, id: record.id };
+    const path = getRecordPath(reference);
+    if (record.deletedAt === null) {
+      this.records[collection].set(record.id, record);
+      this.tombstones.delete(path);
+    } else {
+      this.records[collection].delete(record.id);
+      this.tombstones.set(path, record);
+    }
+    this.unreadablePaths.delete(path);
+    this.updatePendingQueue(reference);
+  }
+
+  listPhotoTasks(): readonly PhotoTask[] {
+    return this.photoTasks.listValues();
+  }
+
+  getPhotoTask(photoKey: string): PhotoTask | undefined {
+    return this.photoTasks.get(photoKey);
+  }
+
+  setPhotoTask(task: PhotoTask): void {
+    this.photoTasks.set(task.photoKey, task);
+    this.updatePendingQueue({ collection: task.collection, id: task.recordId });
+  }
+
+  deletePhotoTask(task: PhotoTask): void {
+    this.photoTasks.delete(task.photoKey);
+    this.updatePendingQueue({ collection: task.collection, id: task.recordId });
+  }
+
+  private updatePendingQueue(reference: RecordReference): void {
+    const record = this.getVersion(reference);
+    if (!record) return;
+    const photoKey = getPhotoKey(record);
+    const task = photoKey === null ? undefined : this.getPhotoTask(photoKey);
+    this.pendingQueue.updateItem(
+      { collection: reference.collection, record },
+      task?.operation === 'upload' ? task : null
+    );
+  }
+}
