@@ -1,0 +1,109 @@
+import type { Drawing } from '../drawing';
+import { drawLegs } from '../parts/legs';
+import { drawFilament, drawHairs } from '../parts/limbs';
+import { parsePoints } from '../parts/outline';
+import { drawLine, strokePath, transformLayers } from '../parts/paint';
+import { drawEye, drawPlate } from '../parts/plate';
+import { drawSegments } from '../parts/segments';
+import { createSpine } from '../parts/spine';
+import { drawMottling } from '../parts/textures';
+import { drawWing } from '../parts/wing';
+
+const LEG = { color: '#C29C60', hairLength: 11, hairSpacing: 22 };
+const ANTENNA = { color: '#9A7442' };
+const WING = {
+  leadingEdge: '150,-6 90,40 -60,70 -220,78 -304,44',
+  trailingEdge: '-304,44 -326,-20 -290,-98 -200,-120 -40,-94 90,-58 146,-34',
+};
+const WING_STYLE = {
+  color: '#A98250',
+  opacity: 1,
+  veinColor: '#5A3E1E',
+  veinCount: 22,
+  crossveinSpacing: 900,
+};
+
+export const CADDIS_ADULT: Drawing = {
+  rotationDegrees: -4,
+  layers: [
+    drawLegs(
+      { ...LEG, color: '#85653A' },
+      '172,24,8 236,50,5 276,112,4 326,144',
+      '120,34,8 170,92,5 186,148,4 224,176',
+      '60,40,8 -30,96,5 -110,136,4 -176,146'
+    ),
+    drawFilament('222,-26,4.5 268,-110,3.2 322,-220,2.2 396,-306,0.8', ANTENNA),
+    drawSegments(
+      createSpine('70,36,32 -40,58,34 -140,64,26 -190,62,12'),
+      8,
+      '#8A8A48',
+      { bandColor: '#D8CE96' }
+    ),
+    drawPlate(
+      parsePoints('50,10 100,-44 160,-48 192,-22 186,26 140,62 76,68'),
+      '#7A5830',
+      {
+        markings: [
+          strokePath(
+            'M160 -20Q166 20 150 56M122 10Q124 40 108 66',
+            '#2C1A08',
+            1.8,
+            0.7
+          ),
+        ],
+      }
+    ),
+    transformLayers(
+      'rotate(2.5 150 -20) translate(8 0)',
+      drawWing(WING, { ...WING_STYLE, color: '#6B4E2A' })
+    ),
+    drawWing(WING, {
+      ...WING_STYLE,
+      markings: [
+        ...[20, 44, 70].map((width) =>
+          drawLine(
+            '150,-6 90,40 -60,70 -220,78 -304,44 -326,-20',
+            '#3E2810',
+            width,
+            0.13
+          )
+        ),
+        ...[14, 30, 50].map((width) =>
+          drawLine('130,-30 -40,-76 -200,-102 -270,-88', '#F2DFB0', width, 0.15)
+        ),
+        drawMottling('-330,-120 150,80', '#45290F', 420, 9),
+        drawMottling('-330,-120 120,80', '#F5E4B8', 300, 6),
+      ],
+    }),
+    drawHairs(
+      createSpine(
+        '-40,-94 -200,-120 -290,-98 -326,-20 -304,44 -220,78 -100,75'
+      ),
+      { color: '#A98250', hairLength: 13, hairSpacing: 2 }
+    ),
+    drawHairs(createSpine('226,-14,16 180,-22,20 120,-34,16'), {
+      color: '#A98250',
+      hairLength: 26,
+      hairSpacing: 1.5,
+    }),
+    drawFilament('220,14,4 240,40,3.5 266,40,2.5 280,56,1.2', ANTENNA),
+    drawPlate(
+      parsePoints('182,-20 206,-34 232,-22 238,4 220,24 190,18'),
+      '#8E6A3A'
+    ),
+    drawEye([213, -4], 15, 16),
+    drawFilament('228,-20,5 300,-86,3.4 384,-164,2.3 478,-210,0.8', ANTENNA),
+    drawLegs(
+      LEG,
+      '168,32,9.5 218,84,6 234,150,4.5 280,192',
+      '126,48,10 92,112,6 108,170,4.5 142,204',
+      '84,56,10 6,116,6 -48,172,4.5 -116,188'
+    ),
+  ],
+  features: [
+    { label: 'Wings folded like a tent', position: [-70, -154] },
+    { label: 'Long, thread-like antennae', position: [380, -220] },
+    { label: 'Hairy, mottled, moth-like wings', position: [-296, -152] },
+    { label: 'No tails', position: [-226, 122] },
+  ],
+};

@@ -1,0 +1,85 @@
+import type { Drawing } from '../drawing';
+import { drawLegs } from '../parts/legs';
+import { drawTube } from '../parts/limbs';
+import { createEllipse, parsePoints } from '../parts/outline';
+import { drawLine, drawPatch, transformLayers } from '../parts/paint';
+import { drawEye, drawPlate } from '../parts/plate';
+import { drawSegments } from '../parts/segments';
+import { createSpine } from '../parts/spine';
+import { drawWing } from '../parts/wing';
+
+const BLUE = '#3FA3DC';
+const BLACK = '#161C24';
+const LEG = { color: '#3C4854', hairLength: 13, hairSpacing: 9 };
+const WING = {
+  leadingEdge: '176,-42 80,-84 -60,-156 -180,-196 -236,-184',
+  trailingEdge: '-236,-184 -216,-140 -130,-96 -20,-76 80,-66 170,-36',
+};
+const WING_STYLE = {
+  color: '#E8F2F8',
+  opacity: 0.28,
+  veinColor: '#3A424C',
+  veinCount: 13,
+  crossveinSpacing: 19,
+  markings: [drawLine('-176,-188 -196,-190', BLACK, 10, 0.9)],
+};
+
+export const DAMSELFLY_ADULT: Drawing = {
+  rotationDegrees: -8,
+  layers: [
+    transformLayers('rotate(9 176 -42)', drawWing(WING, WING_STYLE)),
+    drawLegs(
+      { ...LEG, color: '#252D36' },
+      '254,14,5 304,50,3.4 322,98,2.6 344,112',
+      '220,30,5 260,84,3.4 262,134,2.6 284,150',
+      '184,36,5 170,96,3.4 132,134,2.6 128,156'
+    ),
+    drawTube('-372,52,6 -392,52,4 -402,60,1.5', { color: BLACK }),
+    drawSegments(createSpine('-296,34,12.5 -340,44,14 -378,55,11'), 3, BLUE),
+    drawSegments(
+      createSpine('140,8,17 60,12,12 -80,14,11 -200,20,11 -300,35,12.5'),
+      6,
+      BLUE,
+      {
+        bandColor: BLACK,
+        profile: [1, 0.95, 1.05],
+        markings: [drawPatch('20,54 32,10 42,-10 42,54', BLACK, 0.9)],
+      }
+    ),
+    drawPlate(createEllipse([254, -6], 22, 21), BLUE, {
+      markings: [drawLine('236,-22 274,-18', BLACK, 18, 0.9)],
+    }),
+    drawPlate(
+      parsePoints('126,-4 150,-36 190,-50 230,-38 248,-8 234,28 190,42 146,30'),
+      BLUE,
+      {
+        markings: [
+          drawPatch('140,26 200,22 236,26 190,48', '#D5ECF4'),
+          drawLine('166,-48 212,-42 248,-18', BLACK, 13, 0.95),
+          drawLine('156,-30 200,-18 238,8', BLACK, 9, 0.95),
+          drawLine('140,-8 176,4 204,30', BLACK, 2.5),
+        ],
+      }
+    ),
+    drawWing(WING, WING_STYLE),
+    drawTube('300,-26,2 318,-46,1.4 334,-54,0.6', { color: BLACK }),
+    drawEye([296, -30], 18, 19, '#1F5F96'),
+    drawPlate(
+      parsePoints('268,-22 292,-34 314,-16 320,6 302,18 274,10'),
+      BLUE,
+      { markings: [drawLine('272,-26 300,-26 316,-8', BLACK, 13, 0.9)] }
+    ),
+    drawEye([284, -2], 21, 23, '#2578B8'),
+    drawLegs(
+      LEG,
+      '248,14,6 282,64,3.8 288,116,2.8 310,134',
+      '212,34,6 226,96,3.8 214,148,2.8 234,168',
+      '176,38,6 132,92,3.8 88,138,2.8 64,150'
+    ),
+  ],
+  features: [
+    { label: 'Wings held together over the back', position: [50, -188] },
+    { label: 'Long, matchstick-thin body', position: [-130, 68] },
+    { label: 'Eyes set wide apart', position: [288, -92] },
+  ],
+};

@@ -1,0 +1,47 @@
+import { drawFilament } from './limbs';
+import { parsePoints } from './outline';
+import { drawLine, drawPatch } from './paint';
+import { drawEye, drawPlate } from './plate';
+import type { WingStyle } from './wing';
+
+export const DUN_WING_STYLE: WingStyle = {
+  color: '#8F9BA6',
+  opacity: 0.97,
+  veinColor: '#46515C',
+  veinCount: 21,
+  crossveinSpacing: 34,
+};
+
+/** Draws the thorax and head of a dun from the side, around (130, 0). */
+export function drawDunForebody(): string {
+  return [
+    drawFilament('246,-14,2.4 270,-32,1.5 294,-40,0.6', { color: '#5B4E2C' }),
+    drawPlate(parsePoints('170,-32 204,-28 220,-6 208,22 174,32'), '#7F7B3E'),
+    drawPlate(
+      parsePoints(
+        '44,-8 62,-32 100,-46 146,-56 180,-36 190,2 172,38 122,54 74,48 48,30'
+      ),
+      '#918D48',
+      {
+        markings: [
+          drawPatch(
+            '50,-22 100,-54 160,-62 188,-26 150,-22 104,-18',
+            '#4D4426'
+          ),
+          drawPatch('112,0 136,-8 142,20 122,30', '#D6CC8A', 0.6),
+          drawPatch('72,8 90,0 96,26 80,32', '#D6CC8A', 0.5),
+          drawLine('54,-10 100,-14 148,-18 184,-14', '#332D16', 1.6),
+          drawLine('148,-18 152,12 138,50', '#332D16', 1.5),
+          drawLine('100,-14 106,16 96,50', '#332D16', 1.5),
+          drawLine('60,28 104,20 152,14 184,18', '#332D16', 1.2, 0.4),
+        ],
+      }
+    ),
+    drawPlate(
+      parsePoints('204,-14 224,-28 248,-18 258,6 244,22 214,18'),
+      '#8D8647'
+    ),
+    drawEye([226, -16], 20, 21, '#8A3E1E'),
+    drawEye([250, -8], 3.5, 4),
+  ].join('');
+}
