@@ -1,9 +1,10 @@
 import { useStore } from 'zustand';
 
-import { useStores } from '@/hooks/useAppContext';
 import type { CollectionName } from '@/lib/domain/records/collections';
 import type { StoredRecord } from '@/lib/storage/storedValues';
 import type { LoadStatus, RecordActions } from '@/lib/store/recordStoreTypes';
+
+import { useStores } from './useAppContext';
 
 /** Returns the unsorted records of `collection`; the same array until one of them changes. */
 export function useRecords<Name extends CollectionName>(

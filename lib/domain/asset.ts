@@ -1,23 +1,17 @@
 import { z } from 'zod';
 
-/** A Firestore document holds at most 1 MiB. */
-export const ASSET_CHUNK_BYTE_COUNT = 900_000;
-const MAX_ASSET_BYTE_COUNT = 50_000_000;
-
-/** Identifies a published model or video, stored at `assets/{sha256}/chunks/{index}`. */
-export const assetReferenceSchema = z.object({
-  sha256: z.string().regex(/^[0-9a-f]{64}$/),
-  byteCount: z.int().min(1).max(MAX_ASSET_BYTE_COUNT),
+/** The document of a published model or video. It is written after its chunks. */
+export const assetSchema = z.object({
+  chunkCount: z.int().min(1),
+  /** Only subscribers can read the chunks of a paid asset. */
+  isPaid: z.boolean(),
 });
-export type AssetReference = z.infer<typeof assetReferenceSchema>;
+export type Asset = z.infer<typeof assetSchema>;
 
-/** Returns the document path of each chunk, in order. */
-export function listChunkPaths({
-  sha256,
-  byteCount,
-}: AssetReference): string[] {
-  return Array.from(
-    { length: Math.ceil(byteCount / ASSET_CHUNK_BYTE_COUNT) },
-    (_, index) => `assets/${sha256}/chunks/${index}`
-  );
+export function getAssetPath(sha256: string): string {
+  return `assets/${sha256}`;
+}
+
+export function getChunkPath(sha256: string, index: number): string {
+  return `${getAssetPath(sha256)}/chunks/${index}`;
 }

@@ -80,12 +80,12 @@ export class Partition {
 
   setPhotoTask(task: PhotoTask): void {
     this.photoTasks.set(task.photoKey, task);
-    this.updatePendingQueue({ collection: task.collection, id: task.recordId });
+    this.updatePendingQueue(task.reference);
   }
 
   deletePhotoTask(task: PhotoTask): void {
     this.photoTasks.delete(task.photoKey);
-    this.updatePendingQueue({ collection: task.collection, id: task.recordId });
+    this.updatePendingQueue(task.reference);
   }
 
   private updatePendingQueue(reference: RecordReference): void {

@@ -7,6 +7,12 @@ import {
   type RecordVersion,
 } from './storedValues';
 
+export const NO_ATTEMPTS = {
+  attemptCount: 0,
+  lastAttemptAt: null,
+  failure: null,
+};
+
 /** Queues `operation` for the photo of `version`, unless `otherVersion` has the same photo. */
 export function createPhotoChanges(
   operation: PhotoTask['operation'],
@@ -20,10 +26,8 @@ export function createPhotoChanges(
   const task: PhotoTask = {
     photoKey,
     operation,
-    collection,
-    recordId: version.id,
-    attemptCount: 0,
-    failure: null,
+    reference: { collection, id: version.id },
+    ...NO_ATTEMPTS,
   };
   return [{ type: 'setPhotoTask', task }];
 }

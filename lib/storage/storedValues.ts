@@ -11,6 +11,7 @@ import {
   tombstoneSchema,
   type Tombstone,
 } from '@/lib/domain/records/fields';
+import { instantSchema } from '@/lib/domain/time';
 
 export const syncStateSchema = z.enum(['local', 'pending', 'synced', 'failed']);
 export type SyncState = z.infer<typeof syncStateSchema>;
@@ -37,9 +38,10 @@ export type SyncFailure = z.infer<typeof syncFailureSchema>;
 export const photoTaskSchema = z.object({
   photoKey: idSchema,
   operation: z.enum(['upload', 'remove']),
-  collection: collectionNameSchema,
-  recordId: idSchema,
+  /** The record that has, or had, the photo. */
+  reference: z.object({ collection: collectionNameSchema, id: idSchema }),
   attemptCount: z.int().min(0),
+  lastAttemptAt: instantSchema.nullable(),
   /** Null until the automatic retries are exhausted. */
   failure: syncFailureSchema.nullable(),
 });

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Clock } from '@/lib/services/clock';
 import {
   commitChanges,
+  type Change,
   type StorageServices,
 } from '@/lib/storage/commitChanges';
 import { openPartition, wipePartition } from '@/lib/storage/ownerPartitions';
@@ -21,6 +22,13 @@ interface Owner {
   id: string;
   /** Null until a load succeeds. */
   partition: Partition | null;
+}
+
+function countQueuedWrites(changes: Change[]): number {
+  return changes.filter(
+    (change) =>
+      change.type === 'setRecord' && change.record.syncState === 'pending'
+  ).length;
 }
 
 export function createRecordStore(
@@ -51,17 +59,21 @@ export function createRecordStore(
         const changes = createChanges(partition);
         if (changes.length === 0) return;
         await commitChanges(services, partition, changes);
-        set(({ revision }) => ({ revision: revision + 1 }));
+        // `set` also notifies subscribers of the change to `partition`.
+        set(({ queuedWriteCount }) => ({
+          queuedWriteCount: queuedWriteCount + countQueuedWrites(changes),
+        }));
       });
     };
 
     async function openOwner(ownerId: string): Promise<void> {
-      if (ownerId === currentOwner.id && currentOwner.partition) return;
-      const owner: Owner = { id: ownerId, partition: null };
-      currentOwner = owner;
+      if (ownerId !== currentOwner.id) {
+        currentOwner = { id: ownerId, partition: null };
+      }
+      if (currentOwner.partition) return;
       set({ status: 'loading', partition: new Partition(ownerId) });
       // `status` reports a failed load.
-      await enqueue(() => ensureLoaded(owner)).catch(() => undefined);
+      await enqueue(ensureLoaded, currentOwner).catch(() => undefined);
     }
 
     async function wipeOwner(ownerId: string): Promise<void> {
@@ -76,7 +88,7 @@ export function createRecordStore(
     return {
       status: 'loading',
       partition: new Partition(LOCAL_OWNER_ID),
-      revision: 0,
+      queuedWriteCount: 0,
       openOwner,
       wipeOwner,
       runTransaction,

@@ -43,8 +43,8 @@ export interface RecordState extends RecordActions {
   status: LoadStatus;
   /** Empty until `status` is `ready`. It is mutable: select its records, not the object. */
   partition: Partition;
-  /** Increases with each commit. */
-  revision: number;
+  /** The number of record versions that this device has queued for a push. */
+  queuedWriteCount: number;
   /** Switches to the partition of `ownerId`, or repeats its failed load. Never rejects. */
   openOwner(ownerId: string): Promise<void>;
   /** Deletes the data of `ownerId` from this device. If it is open, the local owner replaces it. */
