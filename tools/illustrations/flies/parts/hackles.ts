@@ -1,0 +1,123 @@
+import { interpolateNumber, type Point } from '../../shared/geometry';
+import {
+  getAngle,
+  getCurveAngle,
+  getCurvePoint,
+  getDistance,
+} from '../drawing/curve';
+import { drawFiber, type Material } from '../drawing/fiber';
+import { drawSeries } from '../drawing/shapes';
+import type { Span } from '../drawing/tube';
+import type { Part } from '../types';
+
+/** Foreshortening of the parachute's disc, which is seen from slightly above. */
+const PARACHUTE_TILT = 0.24;
+
+interface HackleOptions {
+  material: Material;
+  span: Span;
+  /** Fiber length at the start of `span` and at its end. */
+  lengths: [start: number, end: number];
+  turnCount: number;
+  fibersPerTurn?: number;
+  /** Rearward lean at the root, in degrees. */
+  sweep?: number;
+  /** Further rearward bend from root to tip, in degrees. */
+  curl?: number;
+}
+
+/** A feather wound on the shank: a collar if `span` is short, else palmered. */
+export function createHackle(options: HackleOptions): Part {
+  const {
+    material,
+    span,
+    lengths,
+    turnCount,
+    fibersPerTurn = 36,
+    sweep = 0,
+    curl = 4,
+  } = options;
+  return ({ hook, random }) => {
+    const drawTurn = (ratio: number, fiberCount: number): string =>
+      drawSeries(fiberCount, (_, index) => {
+        const side = index % 2 === 0 ? 1 : -1;
+        const projection = Math.cos(random.getBetween(0, 1.15));
+        const position =
+          interpolateNumber(...span, ratio) + random.getJitter(0.012);
+        const lean = 90 + sweep + random.getJitter(11 / projection);
+        const fiber = {
+          root: getCurvePoint(
+            hook.shank,
+            position,
+            side * random.getBetween(0, 14)
+          ),
+          angle: getCurveAngle(hook.shank, position) + side * lean + 3,
+          length:
+            interpolateNumber(...lengths, ratio) *
+            projection *
+            random.getBetween(0.92, 1),
+          curl: side * curl,
+        };
+        return drawFiber(fiber, material, random);
+      });
+    return {
+      back: drawSeries(turnCount, (ratio) =>
+        drawTurn(ratio, fibersPerTurn * 0.6)
+      ),
+      front: drawSeries(turnCount, (ratio) =>
+        drawTurn(ratio, fibersPerTurn * 0.4)
+      ),
+    };
+  };
+}
+
+/** Two sparse turns of a game bird feather, swept over the body. */
+export function createSoftHackle(
+  material: Material,
+  position: number,
+  length: number
+): Part {
+  return createHackle({
+    material,
+    span: [position - 0.02, position],
+    lengths: [length, length],
+    turnCount: 2,
+    fibersPerTurn: 22,
+    sweep: 24,
+    curl: 42,
+  });
+}
+
+/** A hackle wound horizontally around a post at `position`. */
+export function createParachute(
+  material: Material,
+  position: number,
+  length: number,
+  fibersPerSide = 62
+): Part {
+  return ({ hook, random }) => {
+    const drawHalf = (side: number): string =>
+      drawSeries(fibersPerSide, (ratio) => {
+        const azimuth = ratio * Math.PI;
+        const root = getCurvePoint(
+          hook.shank,
+          position,
+          -random.getBetween(34, 58)
+        );
+        const tip: Point = [
+          root[0] + Math.cos(azimuth) * length * random.getBetween(0.85, 1),
+          root[1] +
+            side * Math.sin(azimuth) * length * PARACHUTE_TILT +
+            random.getJitter(9),
+        ];
+        const fiber = {
+          root,
+          angle: getAngle(root, tip),
+          length: getDistance(root, tip),
+          curl: random.getJitter(6),
+        };
+        return drawFiber(fiber, material, random);
+      });
+    return { back: drawHalf(-1), front: drawHalf(0.6) };
+  };
+}

@@ -1,0 +1,79 @@
+import { offsetPoint, type Point } from '../../shared/geometry';
+import type { Random } from '../../shared/random';
+import { createRatios, getCurvePoint } from '../drawing/curve';
+import type { Material } from '../drawing/fiber';
+import { drawPolyline, drawSeries, pickColor } from '../drawing/shapes';
+import type { Span } from '../drawing/tube';
+import type { Part } from '../types';
+
+interface LoopOptions {
+  material: Material;
+  span: Span;
+  /** A negative value hangs below the shank. */
+  height: number;
+  count: number;
+}
+
+function drawStrand(
+  curve: Point[],
+  material: Material,
+  random: Random
+): string {
+  const points = createRatios(32).map((ratio) => getCurvePoint(curve, ratio));
+  return (
+    drawPolyline(points, '#241C14', material.width + 1.4, 0.16) +
+    drawPolyline(
+      points,
+      pickColor(material.colors, random),
+      material.width,
+      0.85
+    )
+  );
+}
+
+/** Fibers tied down at both ends of `span`. */
+export function createLoop({
+  material,
+  span,
+  height,
+  count,
+}: LoopOptions): Part {
+  return ({ hook, random }) => ({
+    front: drawSeries(count, () => {
+      const offset = -height * random.getBetween(0.65, 1.33);
+      const curve = [
+        getCurvePoint(hook.shank, span[0]),
+        getCurvePoint(
+          hook.shank,
+          span[0] - random.getBetween(-0.04, 0.14),
+          offset
+        ),
+        getCurvePoint(hook.shank, span[1] + random.getJitter(0.07), offset),
+        getCurvePoint(hook.shank, span[1]),
+      ];
+      return drawStrand(curve, material, random);
+    }),
+  });
+}
+
+/** A low, rearward loop with both ends tied in at `position`. */
+export function createLoopWing(
+  material: Material,
+  position: number,
+  length: number
+): Part {
+  return ({ hook, random }) => {
+    const root = getCurvePoint(hook.shank, position, -18);
+    const front = drawSeries(60, () => {
+      const controlPoints = [170, 218].map((angle) =>
+        offsetPoint(
+          root,
+          angle + random.getJitter(6),
+          length * random.getBetween(1.3, 1.55)
+        )
+      );
+      return drawStrand([root, ...controlPoints, root], material, random);
+    });
+    return { front };
+  };
+}
