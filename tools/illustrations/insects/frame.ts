@@ -6,6 +6,7 @@ import type { Drawing } from './drawing';
 import { SVG_DEFINITIONS } from './parts/definitions';
 import type { Bounds } from './parts/outline';
 import { transformLayers } from './parts/paint';
+import { drawSurfaceFilm } from './parts/water';
 
 export const FRAME_WIDTH = 960;
 const FRAME_HEIGHT = 720;
@@ -41,11 +42,8 @@ async function measureBounds(content: string): Promise<Bounds> {
 }
 
 /** Rotates, scales and centers a drawing and its markers to fill the frame. */
-export async function frameDrawing({
-  rotationDegrees,
-  layers,
-  features,
-}: Drawing): Promise<FramedDrawing> {
+export async function frameDrawing(drawing: Drawing): Promise<FramedDrawing> {
+  const { rotationDegrees, layers, surfaceFilmY, isSmooth, features } = drawing;
   const content = transformLayers(`rotate(${rotationDegrees})`, ...layers);
   const { left, top, width, height } = await measureBounds(content);
   const scale = Math.min(
@@ -58,6 +56,15 @@ export async function frameDrawing({
     `translate(${originX} ${originY}) scale(${scale})`,
     content
   );
+  const textured = isSmooth ? fitted : `<g filter="url(#grain)">${fitted}</g>`;
+  const water =
+    surfaceFilmY === undefined
+      ? ''
+      : drawSurfaceFilm(
+          originY + surfaceFilmY * scale,
+          FRAME_WIDTH,
+          FRAME_HEIGHT
+        );
   const markers = features.map(({ label, position }) => {
     const pointOnAxis = offsetPoint(
       [originX, originY],
@@ -79,7 +86,7 @@ export async function frameDrawing({
     svg: createSvg(
       FRAME_WIDTH,
       FRAME_HEIGHT,
-      `${SVG_DEFINITIONS}<g filter="url(#grain)">${fitted}</g>`
+      SVG_DEFINITIONS + water + textured
     ),
     markers,
   };

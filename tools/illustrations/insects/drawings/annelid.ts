@@ -5,16 +5,16 @@ import { drawSegments } from '../parts/segments';
 import { createSpine } from '../parts/spine';
 
 const BODY = createSpine(
-  '330,-96,8 290,-134,21 210,-150,26 130,-96,27 110,10,27 60,108,27 -34,124,26 -94,46,25 -124,-46,24 -204,-74,23 -274,-12,20 -296,76,15 -340,132,6'
+  '334,-92,3 322,-108,12 284,-138,19 210,-150,21 130,-96,22 110,20,22 60,128,22 -34,144,21 -94,56,21 -124,-46,20 -204,-74,19 -274,-12,17 -292,86,14 -322,146,9 -338,160,2'
 );
 const COLLAR_NODES = createRange(5, 0.15, 0.22)
-  .map((ratio) => `${BODY.getPoint(ratio)},30`)
+  .map((ratio) => `${BODY.getPoint(ratio)},24`)
   .join(' ');
 
 export const ANNELID: Drawing = {
   rotationDegrees: -6,
   layers: [
-    drawSegments(BODY, 84, '#BC6656', {
+    drawSegments(BODY, 96, '#B06A54', {
       bandColor: '#DB9480',
       profile: [0.98, 1.02, 0.98],
       markings: [drawLine('0,0 40,0', '#7A1C1C', 14, 0.35)],
@@ -26,7 +26,7 @@ export const ANNELID: Drawing = {
   ],
   features: [
     { label: 'Long, soft body with many rings', position: [-190, -132] },
-    { label: 'No legs, gills or tails', position: [10, 188] },
-    { label: 'No distinct head', position: [316, -50] },
+    { label: 'No legs, gills or tails', position: [10, 204] },
+    { label: 'No distinct head', position: [300, -54] },
   ],
 };

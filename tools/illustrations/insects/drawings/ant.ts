@@ -18,7 +18,7 @@ export const ANT: Drawing = {
         LIMB,
         '92,-20,11 126,-104,6.5 196,-150,4.4 258,-196',
         '44,-16,11 34,-116,6.5 -6,-186,4.4 -4,-250',
-        '4,-14,11 -72,-108,6.5 -176,-150,4.4 -256,-204'
+        '4,-14,10 -72,-108,6 -176,-150,4.4 -256,-204'
       ),
       drawFilament('262,-104,4 314,-98,4.6 364,-76,5 392,-58,4', {
         color: LIMB.color,
@@ -64,7 +64,7 @@ export const ANT: Drawing = {
     drawEye([192, 42], 13, 9),
   ],
   features: [
-    { label: 'Pinched waist', position: [-16, 106] },
+    { label: 'Pinched waist', position: [-10, 96] },
     { label: 'Elbowed antennae', position: [330, -140] },
     { label: 'Large, rounded rear', position: [-280, -70] },
   ],

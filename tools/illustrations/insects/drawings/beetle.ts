@@ -63,6 +63,14 @@ export const BEETLE: Drawing = {
       '#6E3A18',
       { gloss: 0.4, markings: [transformLayers('scale(1 -1)', ...GROOVES)] }
     ),
+    drawLine('70,0 -206,0', '#140802', 4, 0.9),
+    ...[5, 10, 16, 24].flatMap((width) =>
+      [
+        '50,-82 -20,-92 -100,-82',
+        '40,30 -20,32 -80,30',
+        '150,-48 126,-62 108,-64',
+      ].map((points) => drawLine(points, '#FFF6E0', width, 0.12))
+    ),
     drawPlate(mirrorOutline('92,0 88,-22 68,-16 46,0'), GREEN),
     drawPlate(
       mirrorOutline('184,0 186,-48 156,-80 108,-98 86,-88 82,-40 78,0'),

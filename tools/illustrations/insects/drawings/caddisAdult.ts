@@ -12,14 +12,15 @@ import { drawWing } from '../parts/wing';
 const LEG = { color: '#C29C60', hairLength: 11, hairSpacing: 22 };
 const ANTENNA = { color: '#9A7442' };
 const WING = {
-  leadingEdge: '150,-6 90,40 -60,70 -220,78 -304,44',
-  trailingEdge: '-304,44 -326,-20 -290,-98 -200,-120 -40,-94 90,-58 146,-34',
+  leadingEdge: '160,-14 96,36 -60,68 -230,80 -338,58',
+  trailingEdge:
+    '-338,58 -330,6 -282,-74 -224,-118 -150,-114 -20,-88 100,-60 158,-38',
 };
 const WING_STYLE = {
   color: '#A98250',
   opacity: 1,
   veinColor: '#5A3E1E',
-  veinCount: 22,
+  veinCount: 15,
   crossveinSpacing: 900,
 };
 
@@ -54,7 +55,7 @@ export const CADDIS_ADULT: Drawing = {
       }
     ),
     transformLayers(
-      'rotate(2.5 150 -20) translate(8 0)',
+      'rotate(1.5 150 -20) translate(-12 0)',
       drawWing(WING, { ...WING_STYLE, color: '#6B4E2A' })
     ),
     drawWing(WING, {
@@ -62,22 +63,22 @@ export const CADDIS_ADULT: Drawing = {
       markings: [
         ...[20, 44, 70].map((width) =>
           drawLine(
-            '150,-6 90,40 -60,70 -220,78 -304,44 -326,-20',
+            '160,-14 96,36 -60,68 -230,80 -338,58 -330,6',
             '#3E2810',
             width,
             0.13
           )
         ),
         ...[14, 30, 50].map((width) =>
-          drawLine('130,-30 -40,-76 -200,-102 -270,-88', '#F2DFB0', width, 0.15)
+          drawLine('130,-30 -40,-76 -150,-98 -220,-100', '#F2DFB0', width, 0.15)
         ),
-        drawMottling('-330,-120 150,80', '#45290F', 420, 9),
+        drawMottling('-330,-120 150,80', '#45290F', 700, 8),
         drawMottling('-330,-120 120,80', '#F5E4B8', 300, 6),
       ],
     }),
     drawHairs(
       createSpine(
-        '-40,-94 -200,-120 -290,-98 -326,-20 -304,44 -220,78 -100,75'
+        '-150,-114 -224,-118 -282,-74 -330,6 -336,58 -230,80 -100,73'
       ),
       { color: '#A98250', hairLength: 13, hairSpacing: 2 }
     ),
@@ -91,7 +92,7 @@ export const CADDIS_ADULT: Drawing = {
       parsePoints('182,-20 206,-34 232,-22 238,4 220,24 190,18'),
       '#8E6A3A'
     ),
-    drawEye([213, -4], 15, 16),
+    drawEye([216, -4], 13, 14),
     drawFilament('228,-20,5 300,-86,3.4 384,-164,2.3 478,-210,0.8', ANTENNA),
     drawLegs(
       LEG,
@@ -101,9 +102,9 @@ export const CADDIS_ADULT: Drawing = {
     ),
   ],
   features: [
-    { label: 'Wings folded like a tent', position: [-70, -154] },
+    { label: 'Wings folded like a tent', position: [-50, -150] },
     { label: 'Long, thread-like antennae', position: [380, -220] },
-    { label: 'Hairy, mottled, moth-like wings', position: [-296, -152] },
+    { label: 'Hairy, mottled, moth-like wings', position: [-296, -134] },
     { label: 'No tails', position: [-226, 122] },
   ],
 };

@@ -1,55 +1,47 @@
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
-import { drawFilament, drawTube } from '../parts/limbs';
-import { createRange, parsePoints } from '../parts/outline';
-import { drawLine, drawPatch, fillShape, strokePath } from '../parts/paint';
+import { drawFilament } from '../parts/limbs';
+import { parsePoints } from '../parts/outline';
+import { drawLine, drawPatch, fadeLayers, strokePath } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
-import { drawSegments, repeatAlongSpine } from '../parts/segments';
+import { drawSegments } from '../parts/segments';
 import { createSpine } from '../parts/spine';
-import { drawTuft } from '../parts/textures';
-import { drawBubbles, drawSurfaceFilm } from '../parts/water';
+import { drawBubbles } from '../parts/water';
 
 const ABDOMEN = createSpine(
-  '60,-50,52 -34,-4,60 -100,76,53 -112,160,38 -80,222,17'
+  '64,-62,46 -30,-22,52 -104,44,46 -140,116,33 -146,166,9'
+);
+const SHUCK = createSpine(
+  '10,-44,66 -92,28,62 -146,124,48 -206,190,32 -300,206,5'
 );
 const LIMB = { color: '#B48A4C' };
 
 export const CADDIS_EMERGER: Drawing = {
   rotationDegrees: 0,
+  surfaceFilmY: -160,
   layers: [
-    drawSurfaceFilm([40, -206], 760, 470),
-    fillShape(
-      parsePoints(
-        '196,-186 110,-172 30,-118 -76,-64 -160,50 -166,170 -100,250 -52,232 -56,150 -14,70 90,4 210,-84'
-      ),
-      '#FFFFFF',
-      0.55
-    ),
     drawLegs(
-      { color: '#8A6534', hairLength: 20, hairSpacing: 3 },
-      '140,-70,8 222,-22,6 246,62,4.5 226,136'
+      { color: '#8A6534', hairLength: 18, hairSpacing: 3 },
+      '150,-76,7 204,-20,5 196,58,4 160,124'
     ),
-    drawFilament('212,-152,4 258,-128,3.4 248,-40,3 170,100,2.2 60,226,0.8', {
+    drawFilament('212,-152,3.4 244,-126,3 240,-30,2.5 176,104,1.8 70,204,0.7', {
       color: '#6E4E26',
     }),
-    drawTube('-86,218,6 -62,246,4 -36,252,1', { ...LIMB, hairLength: 12 }),
+    fadeLayers(
+      0.5,
+      drawSegments(SHUCK, 11, '#E6CB92', { profile: [0.9, 1.03, 0.97] })
+    ),
     drawSegments(ABDOMEN, 9, '#8FAE48', {
       bandColor: '#DDE3A0',
       profile: [0.92, 1.03, 0.97],
       markings: [
-        drawPatch('4,26 4,54 28,54 28,26', '#54502A', 0.65),
-        drawLine('0,-6 40,-6', '#33301A', 4),
+        drawPatch('0,26 0,56 32,56 32,26', '#54502A', 0.5),
+        drawLine('0,-6 40,-6', '#33301A', 3, 0.5),
       ],
     }),
-    repeatAlongSpine(
-      ABDOMEN,
-      createRange(6, 0.27, 0.82),
-      0.05,
-      drawTuft([0, 0], -35, 26, '#F0EED0')
-    ),
     drawPlate(
       parsePoints(
-        '30,-88 70,-128 126,-156 168,-146 180,-100 140,-52 84,-18 44,-34'
+        '34,-98 74,-132 126,-156 168,-148 180,-104 144,-62 88,-28 48,-42'
       ),
       '#96692F',
       {
@@ -62,20 +54,20 @@ export const CADDIS_EMERGER: Drawing = {
     ),
     drawLegs(
       LIMB,
-      '164,-88,9 176,-16,6.5 124,48,5 72,92',
-      '112,-48,9 96,36,6.5 34,110,5 -14,176'
+      '164,-92,7.5 172,-30,5.5 146,26,4 112,62',
+      '104,-48,7.5 72,34,5.5 4,98,4 -52,156'
     ),
     drawLegs(
-      { ...LIMB, hairLength: 22, hairSpacing: 3 },
-      '140,-66,9 142,22,6.5 100,110,5 42,174'
+      { ...LIMB, hairLength: 20, hairSpacing: 3 },
+      '136,-68,8 120,18,5.5 70,100,4 6,164'
     ),
     drawPlate(
-      parsePoints('122,-104 80,-88 26,-28 -8,50 -6,84 30,68 92,10 130,-60'),
+      parsePoints('126,-108 84,-96 24,-44 -20,26 -22,60 18,48 86,-4 130,-66'),
       '#4B3823',
       {
         markings: [
           strokePath(
-            'M118 -90Q40 -30 -2 72M118 -90Q66 -10 8 72M118 -90Q92 -6 28 62',
+            'M120 -96Q34 -44 -16 50M120 -96Q60 -24 -6 50M120 -96Q86 -20 16 42',
             '#B99A64',
             1.6,
             0.55
@@ -83,24 +75,24 @@ export const CADDIS_EMERGER: Drawing = {
         ],
       }
     ),
-    drawTube('208,-100,5 212,-70,4 196,-46,2', LIMB),
+    drawFilament('206,-108,4 208,-82,3.4 194,-60,1.6', LIMB),
     drawPlate(
-      parsePoints('160,-146 186,-170 218,-160 230,-126 214,-94 178,-102'),
+      parsePoints('166,-146 188,-166 214,-158 224,-130 210,-102 180,-110'),
       '#A87A38'
     ),
-    drawEye([200, -130], 18, 19),
+    drawEye([202, -134], 13, 15),
     drawFilament(
-      '208,-162,5 164,-166,4 84,-122,3.5 0,-34,3 -42,70,2.2 -36,190,0.9',
+      '208,-158,4 168,-160,3.4 90,-124,2.8 0,-50,2.4 -56,44,1.8 -84,150,0.7',
       { color: '#C39A58' }
     ),
     drawBubbles(
-      '-52,-70,9 -84,-48,6 -118,-8,10 -150,52,6 -160,112,9 -150,184,6 8,-104,7 48,-134,5 -108,-92,7 -86,-140,10 -124,-166,5 -28,-84,4 -138,22,4'
+      '-50,-74,7 -82,-54,5 -118,-20,8 -152,36,5 -176,84,7 -190,130,5 6,-102,6 44,-124,4 -108,-88,6 -92,-122,8 -132,-134,4 -26,-88,4 -138,10,4 -66,-62,3 -102,-36,3 -166,60,3'
     ),
   ],
   features: [
-    { label: 'Sheath of sparkling bubbles', position: [-176, -12] },
-    { label: 'Dark wing pads slung low', position: [104, 34] },
-    { label: 'Long legs and antennae swept back', position: [160, 176] },
-    { label: 'Plump, curved body with no tails', position: [-158, 232] },
+    { label: 'Loose shuck that sparkles with bubbles', position: [-226, 116] },
+    { label: 'Dark wing pads slung low', position: [96, -72] },
+    { label: 'Long legs and antennae swept back', position: [178, 166] },
+    { label: 'Plump, curved body with no tails', position: [-150, -50] },
   ],
 };

@@ -32,7 +32,7 @@ const LEG = {
 /** Draws one lengthwise row of pebbles; `offset` is in radii of the case. */
 function drawPebbleRow(offset: number): string {
   const random = createRandom(`pebbles ${offset}`);
-  return createRange(14, 0.99, 0.01)
+  return createRange(16, 0.99, 0.01)
     .map((ratio) => {
       const center = CASE.getPoint(
         ratio + random.getJitter(0.025),
@@ -55,15 +55,15 @@ function drawPebbleRow(offset: number): string {
 }
 
 export const CADDIS_LARVA: Drawing = {
-  rotationDegrees: 12,
+  rotationDegrees: 10,
   layers: [
     drawLegs(
       { ...LEG, color: '#7E5524' },
-      '236,34,11 282,84,8 326,84,5.5 348,108',
-      '190,40,11 248,116,7 306,136,5 330,168',
-      '146,44,11 126,124,7 84,170,5 84,212'
+      '236,34,10 284,78,7 322,84,5 342,104',
+      '190,40,10 232,98,7 268,128,5 292,150',
+      '146,44,10 126,108,7 96,148,5 92,178'
     ),
-    drawSegments(createSpine('196,4,50 140,6,60 80,0,66'), 3, '#C8CE86'),
+    drawSegments(createSpine('180,4,52 140,6,60 80,0,66'), 4, '#D0D28E'),
     drawSegments(createSpine('262,6,40 220,0,47 176,4,52'), 2, '#8C5E2A', {
       profile: [0.95, 1.03, 0.96],
       markings: [drawMottling('0,-50 40,50', '#33200D', 40, 5)],
@@ -73,7 +73,7 @@ export const CADDIS_LARVA: Drawing = {
       hairLength: 28,
       hairSpacing: 11,
     }),
-    drawPlate(parsePoints('306,40 330,46 334,66 316,68'), '#33200D'),
+    drawPlate(parsePoints('304,44 324,44 326,66 314,62'), '#33200D'),
     drawPlate(
       parsePoints('250,-10 276,-28 310,-14 330,22 322,54 290,58 258,36'),
       '#6A421C',
@@ -88,9 +88,9 @@ export const CADDIS_LARVA: Drawing = {
     drawEye([302, 22], 7, 7),
     drawLegs(
       LEG,
-      '240,36,13 262,96,9 302,110,6 318,134',
-      '198,42,13 208,124,8 256,164,6 270,200',
-      '152,50,13 156,136,8 190,186,6 190,224'
+      '240,36,12 258,86,8 292,104,5.5 306,126',
+      '198,42,12 198,108,7.5 228,144,5.5 240,172',
+      '156,50,12 150,116,7.5 168,158,5.5 168,188'
     ),
     fillShape(getStrip(CASE), '#33291E'),
     ...[-0.9, 0.9, -0.66, 0.66, -0.38, 0.38, 0.13, -0.13].map(drawPebbleRow),
@@ -98,10 +98,10 @@ export const CADDIS_LARVA: Drawing = {
   features: [
     {
       label: 'Case of pebbles or twigs (some have none)',
-      position: [-130, -150],
+      position: [-130, -156],
     },
-    { label: 'Soft, grub-like body', position: [170, -84] },
-    { label: 'Hard, dark head', position: [342, -42] },
-    { label: 'Six legs bunched at the front', position: [62, 138] },
+    { label: 'Soft, grub-like body', position: [168, -90] },
+    { label: 'Hard, dark head', position: [286, -74] },
+    { label: 'Six legs bunched at the front', position: [56, 146] },
   ],
 };

@@ -10,7 +10,7 @@ import { drawWing } from '../parts/wing';
 
 const BLUE = '#3FA3DC';
 const BLACK = '#161C24';
-const LEG = { color: '#3C4854', hairLength: 13, hairSpacing: 9 };
+const LEG = { color: '#3C4854', hairLength: 10, hairSpacing: 11 };
 const WING = {
   leadingEdge: '176,-42 80,-84 -60,-156 -180,-196 -236,-184',
   trailingEdge: '-236,-184 -216,-140 -130,-96 -20,-76 80,-66 170,-36',
@@ -25,9 +25,9 @@ const WING_STYLE = {
 };
 
 export const DAMSELFLY_ADULT: Drawing = {
-  rotationDegrees: -8,
+  rotationDegrees: -22,
   layers: [
-    transformLayers('rotate(9 176 -42)', drawWing(WING, WING_STYLE)),
+    transformLayers('rotate(4 176 -42)', drawWing(WING, WING_STYLE)),
     drawLegs(
       { ...LEG, color: '#252D36' },
       '254,14,5 304,50,3.4 322,98,2.6 344,112',
@@ -50,7 +50,9 @@ export const DAMSELFLY_ADULT: Drawing = {
       markings: [drawLine('236,-22 274,-18', BLACK, 18, 0.9)],
     }),
     drawPlate(
-      parsePoints('126,-4 150,-36 190,-50 230,-38 248,-8 234,28 190,42 146,30'),
+      parsePoints(
+        '130,-6 150,-34 180,-46 220,-34 246,-14 240,16 212,34 172,36 136,22'
+      ),
       BLUE,
       {
         markings: [
@@ -61,15 +63,20 @@ export const DAMSELFLY_ADULT: Drawing = {
         ],
       }
     ),
-    drawWing(WING, WING_STYLE),
-    drawTube('300,-26,2 318,-46,1.4 334,-54,0.6', { color: BLACK }),
-    drawEye([296, -30], 18, 19, '#1F5F96'),
+    transformLayers('rotate(-2 176 -42)', drawWing(WING, WING_STYLE)),
+    drawTube('306,-10,1.8 326,-18,1.2 342,-18,0.5', { color: BLACK }),
+    drawEye([300, -30], 15, 16, '#1F5F96'),
     drawPlate(
-      parsePoints('268,-22 292,-34 314,-16 320,6 302,18 274,10'),
+      parsePoints('272,-16 290,-30 308,-18 318,2 306,16 280,14'),
       BLUE,
-      { markings: [drawLine('272,-26 300,-26 316,-8', BLACK, 13, 0.9)] }
+      {
+        markings: [
+          drawLine('276,4 286,-14 298,-30', BLACK, 20, 0.9),
+          drawLine('302,14 314,-8', BLACK, 3),
+        ],
+      }
     ),
-    drawEye([284, -2], 21, 23, '#2578B8'),
+    drawEye([278, 12], 17, 18, '#2578B8'),
     drawLegs(
       LEG,
       '248,14,6 282,64,3.8 288,116,2.8 310,134',
@@ -78,7 +85,7 @@ export const DAMSELFLY_ADULT: Drawing = {
     ),
   ],
   features: [
-    { label: 'Wings held together over the back', position: [50, -188] },
+    { label: 'Wings held together over the back', position: [20, -178] },
     { label: 'Long, matchstick-thin body', position: [-130, 68] },
     { label: 'Eyes set wide apart', position: [288, -92] },
   ],

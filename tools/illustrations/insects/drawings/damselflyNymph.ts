@@ -90,7 +90,7 @@ export const DAMSELFLY_NYMPH: Drawing = {
     ),
     drawPlate(mirrorOutline('234,0 228,-20 206,-27 196,-16 194,0'), '#8A9246'),
     drawPlate(
-      mirrorOutline('296,0 290,-20 274,-44 246,-46 230,-32 232,0'),
+      mirrorOutline('290,0 286,-18 276,-44 250,-50 234,-36 234,0'),
       '#949A4C',
       {
         markings: [
@@ -99,12 +99,12 @@ export const DAMSELFLY_NYMPH: Drawing = {
         ],
       }
     ),
-    drawEye([264, -42], 19, 15, '#41401C'),
-    drawEye([264, 42], 19, 15, '#41401C'),
+    drawEye([264, -46], 19, 15, '#41401C'),
+    drawEye([264, 46], 19, 15, '#41401C'),
   ],
   features: [
     { label: 'Three paddle-shaped tails', position: [-270, 96] },
     { label: 'Long, slim body with no side gills', position: [-90, -58] },
-    { label: 'Head wider than the body', position: [350, 0] },
+    { label: 'Head wider than the body', position: [338, 0] },
   ],
 };

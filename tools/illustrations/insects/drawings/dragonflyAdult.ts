@@ -1,8 +1,8 @@
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
 import { drawTube } from '../parts/limbs';
-import { createEllipse, mirrorOutline } from '../parts/outline';
-import { drawLine, drawPatch, mirrorLayers } from '../parts/paint';
+import { createEllipse, createRange, mirrorOutline } from '../parts/outline';
+import { drawLine, drawPatch, fillShape, mirrorLayers } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments } from '../parts/segments';
 import { createSpine } from '../parts/spine';
@@ -24,8 +24,9 @@ export const DRAGONFLY_ADULT: Drawing = {
     mirrorLayers(
       drawLegs(
         { color: '#43342A', hairLength: 9, hairSpacing: 8 },
-        '160,-18,6 192,-64,4 238,-72,3 258,-62',
-        '130,-28,6 176,-92,4 216,-116,3 238,-116'
+        '156,-18,5 172,-52,3.4 208,-54,2.6 224,-46',
+        '130,-28,5 154,-76,3.4 158,-116,2.6 170,-132',
+        '80,-26,5 30,-66,3.4 -16,-72,2.6 -36,-64'
       ),
       drawWing(
         {
@@ -36,7 +37,13 @@ export const DRAGONFLY_ADULT: Drawing = {
         {
           ...WING_STYLE,
           markings: [
-            drawPatch('80,-24 70,-130 0,-130 -20,-50', '#D9A441', 0.22),
+            ...createRange(8, 50, 190).map((radius) =>
+              fillShape(
+                createEllipse([60, -30], radius * 0.7, radius),
+                '#D9A441',
+                0.06
+              )
+            ),
             drawLine('61,-308 52,-342', '#5A3814', 9, 0.95),
           ],
         }
@@ -58,7 +65,7 @@ export const DRAGONFLY_ADULT: Drawing = {
       drawTube('-300,-6,3 -326,-12,5 -352,-10,1.5', { color: '#43342A' })
     ),
     drawSegments(
-      createSpine('56,0,27 14,0,25 -30,0,15 -110,0,17 -220,0,15 -304,0,12'),
+      createSpine('56,0,28 14,0,28 -30,0,19 -110,0,21 -220,0,18 -304,0,13'),
       10,
       '#3E9AD0',
       {
@@ -74,20 +81,22 @@ export const DRAGONFLY_ADULT: Drawing = {
           drawLine('170,0 128,0', DARK, 2),
           mirrorLayers(
             drawLine('160,-26 134,-20 126,0', DARK, 1.8),
-            drawPatch('122,-30 120,-14 104,-14 104,-30', '#4A3A20'),
-            drawPatch('84,-28 82,-12 64,-12 64,-26', '#4A3A20')
+            drawLine('124,-36 114,-20 104,-36', DARK, 4),
+            drawLine('82,-34 70,-18 58,-30', DARK, 4),
+            drawLine('114,-20 108,-6 76,-6 70,-18', DARK, 1.6)
           ),
           drawLine('94,-34 92,0 94,34', DARK, 1.6),
         ],
       }
     ),
     drawPlate(createEllipse([216, 0], 18, 22), '#B3C454'),
-    mirrorLayers(drawEye([194, -20], 26, 22, '#4C7568')),
+    drawEye([192, -20], 26, 25, '#4A6B4C'),
+    drawEye([192, 20], 26, 25, '#4A6B4C'),
   ],
   features: [
     { label: 'Four wings held straight out', position: [208, -260] },
-    { label: 'Huge eyes that usually touch', position: [232, 82] },
+    { label: 'Huge eyes that usually touch', position: [206, 92] },
     { label: 'Hind wings wider than the front', position: [-92, 170] },
-    { label: 'Long, sturdy body', position: [-200, -58] },
+    { label: 'Long, sturdy body', position: [-200, -64] },
   ],
 };

@@ -51,7 +51,7 @@ function drawEgg(
           0.045
         )
       ),
-      ...createRange(12, 14, 34).map((radius) =>
+      ...createRange(12, 12, 27).map((radius) =>
         fillShape(createEllipse(yolk, radius), '#C4240A', 0.14)
       ),
       ...droplets,
@@ -73,14 +73,17 @@ function drawEgg(
 
 export const EGG: Drawing = {
   rotationDegrees: 0,
+  isSmooth: true,
   layers: [
-    drawEgg([10, -92], '#F6A65A', -20),
-    drawEgg([-104, 56], '#F58A2A', 170),
-    drawEgg([98, 70], '#F47B24', 20),
+    drawEgg([-70, -110], '#F8BE6A', -140),
+    drawEgg([126, -92], '#F7A878', -20),
+    drawEgg([-200, 44], '#F69A3C', 170),
+    drawEgg([196, 84], '#F58A2A', 10),
+    drawEgg([0, 76], '#F47B24', -50),
   ],
   features: [
-    { label: 'Round, about the size of a pea', position: [-112, -136] },
-    { label: 'Translucent orange, peach or yellow', position: [-226, 104] },
-    { label: 'Darker spot inside', position: [188, 96] },
+    { label: 'Round, about the size of a pea', position: [-196, -154] },
+    { label: 'Translucent orange, peach or yellow', position: [-128, 168] },
+    { label: 'Darker spot inside', position: [84, 56] },
   ],
 };

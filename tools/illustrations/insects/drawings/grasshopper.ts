@@ -11,7 +11,7 @@ import {
 } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments } from '../parts/segments';
-import { createSpine, getStrip } from '../parts/spine';
+import { createSpine, getRoundedOutline, getStrip } from '../parts/spine';
 import { drawMottling } from '../parts/textures';
 import { drawWing } from '../parts/wing';
 
@@ -30,10 +30,10 @@ const HERRINGBONE = createRange(14, 0.1, 0.74)
 
 const HIND_LEG = [
   drawLegs(
-    { color: '#C2552E', hairLength: 17, hairSpacing: 16 },
+    { color: '#C2552E', hairLength: 12, hairSpacing: 16 },
     '-182,-156,8 -236,140,7 -180,168'
   ),
-  drawPlate(getStrip(FEMUR), YELLOW, {
+  drawPlate(getRoundedOutline(FEMUR), YELLOW, {
     gloss: 0.25,
     markings: [
       strokePath(HERRINGBONE, DARK, 2.4, 0.7),
@@ -58,6 +58,7 @@ export const GRASSHOPPER: Drawing = {
       '130,56,9 160,104,6 156,150,5 186,164'
     ),
     drawFilament('268,-58,4 290,-120,3.2 330,-180,1.8', { color: '#7A5E2C' }),
+    drawPlate(parsePoints('-256,8 -284,2 -298,12 -284,32 -256,38'), '#A9A04C'),
     drawSegments(
       createSpine('60,30,46 -60,40,44 -180,38,33 -272,20,15'),
       9,
@@ -131,7 +132,7 @@ export const GRASSHOPPER: Drawing = {
     HIND_LEG,
   ],
   features: [
-    { label: 'Big hind legs for jumping', position: [-10, -140] },
+    { label: 'Big hind legs for jumping', position: [10, -142] },
     { label: 'Leathery wings along the back', position: [-274, -86] },
     { label: 'Blunt head with short antennae', position: [336, -8] },
   ],

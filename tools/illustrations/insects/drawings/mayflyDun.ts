@@ -9,8 +9,8 @@ import { drawWing } from '../parts/wing';
 
 const TAIL = { color: '#857C58' };
 const FOREWING = {
-  leadingEdge: '134,-36 138,-150 104,-290 44,-400 2,-428',
-  trailingEdge: '2,-428 -32,-400 -58,-300 -62,-190 -36,-118 36,-68 104,-32',
+  leadingEdge: '134,-36 134,-150 96,-290 38,-404 2,-430',
+  trailingEdge: '2,-430 -24,-408 -48,-310 -72,-190 -56,-126 26,-74 104,-32',
 };
 const HIND_WING = {
   leadingEdge: '84,-24 58,-76 12,-112 -22,-116',
@@ -62,7 +62,7 @@ export const MAYFLY_DUN: Drawing = {
     ),
   ],
   features: [
-    { label: 'Cloudy wings, upright like a sail', position: [196, -290] },
+    { label: 'Cloudy wings, upright like a sail', position: [204, -270] },
     { label: 'Two or three long tails', position: [-336, -196] },
     { label: 'Slim body that curves upward', position: [-150, 84] },
     { label: 'Small hind wing', position: [-72, -62] },

@@ -7,17 +7,17 @@ import {
   drawLine,
   drawPatch,
   fadeLayers,
-  strokePath,
   transformLayers,
 } from '../parts/paint';
 import { drawPlate } from '../parts/plate';
 import { drawSegments, repeatAlongSpine } from '../parts/segments';
 import { createSpine } from '../parts/spine';
 import { drawMottling } from '../parts/textures';
-import { drawBubbles, drawSurfaceFilm } from '../parts/water';
+import { drawBubbles } from '../parts/water';
 import { drawWing } from '../parts/wing';
 
-const SHUCK = createSpine('70,62,44 -20,92,46 -120,150,35 -200,220,15');
+const SHUCK = createSpine('66,80,34 -24,102,39 -120,154,31 -200,220,14');
+const SHUCK_COLOR = '#B48C4C';
 const SHUCK_LIMB = {
   color: '#B08D52',
   bandColor: '#6B4C24',
@@ -37,8 +37,8 @@ const UNFOLDING_WING = {
 
 export const MAYFLY_EMERGER: Drawing = {
   rotationDegrees: 0,
+  surfaceFilmY: 34,
   layers: [
-    drawSurfaceFilm([-10, 34], 880, 330),
     fadeLayers(
       0.8,
       drawFilament('-196,214,4 -280,240,2.6 -376,240,0.8', TAIL),
@@ -50,38 +50,44 @@ export const MAYFLY_EMERGER: Drawing = {
         '110,90,11 134,156,6 106,208,4 112,240',
         '66,96,11 56,168,6 10,212,4 0,244'
       ),
-      ...[-0.85, 0.85].map((offset) =>
-        repeatAlongSpine(SHUCK, createRange(6, 0.22, 0.72), offset, GILL)
-      ),
-      drawSegments(SHUCK, 10, '#B48C4C', {
-        bandColor: '#5A3D1A',
-        profile: [0.9, 1, 1.05],
-      })
+      repeatAlongSpine(SHUCK, createRange(6, 0.3, 0.75), 0.85, GILL)
     ),
     drawSegments(
-      createSpine('92,-14,33 40,26,32 -6,66,29 -44,96,22'),
+      createSpine('92,-14,33 44,26,32 4,66,29 -36,98,22'),
       6,
       '#969A4C',
       { bandColor: '#E2DA9E' }
     ),
-    drawPlate(
-      parsePoints(
-        '-62,92 -20,70 30,58 60,44 84,54 112,40 150,46 186,40 214,62 196,88 140,98 70,114 -10,136 -50,130'
+    fadeLayers(
+      0.86,
+      drawSegments(SHUCK, 10, SHUCK_COLOR, {
+        bandColor: '#5A3D1A',
+        profile: [0.9, 1, 1.05],
+      }),
+      repeatAlongSpine(SHUCK, createRange(7, 0.12, 0.72), -0.2, GILL),
+      drawPlate(
+        parsePoints('166,58 190,48 216,60 220,84 196,96 170,88'),
+        SHUCK_COLOR,
+        { markings: [drawPatch('190,58 204,60 204,74 190,72', '#EADBB4')] }
       ),
-      '#9C7640',
-      {
-        markings: [
-          drawMottling('-60,40 214,136', '#4A3014', 70, 7),
-          strokePath(
-            'M-24 70q20 30 16 66M10 60q20 30 16 70M48 48q18 30 12 70M116 40q12 30 4 64M164 42q10 24 0 54',
-            '#3A260F',
-            1.6,
-            0.7
-          ),
-          drawPatch('112,54 70,58 34,84 84,84', '#3E2C17'),
-          drawPatch('182,56 196,56 198,70 184,70', '#E3D2A6'),
-        ],
-      }
+      drawPlate(
+        parsePoints(
+          '46,52 66,46 84,58 108,42 130,52 156,42 178,52 176,90 130,104 66,112 50,88'
+        ),
+        SHUCK_COLOR,
+        {
+          markings: [
+            drawMottling('44,40 180,112', '#4A3014', 40, 7),
+            drawLine('150,44 156,70 148,100', '#3A260F', 1.6),
+          ],
+        }
+      ),
+      drawPlate(parsePoints('124,58 84,58 36,74 24,92 70,92 112,78'), '#5A4022')
+    ),
+    drawLegs(
+      { color: '#847A48' },
+      '196,-60,6.5 276,-78,4.2 342,-34,3.2 388,-10',
+      '156,-30,6.5 236,-36,4.2 288,6,3.2 328,34'
     ),
     transformLayers(
       'translate(14 6) rotate(-24)',
@@ -105,13 +111,14 @@ export const MAYFLY_EMERGER: Drawing = {
     drawLegs(
       { color: '#BDB070', bandColor: '#8A7C44' },
       '194,-50,8 272,-52,5 320,8,3.6 364,34',
-      '150,-14,8 222,-16,5 256,22,3.6 292,36'
+      '150,-14,8 222,-16,5 256,22,3.6 292,36',
+      '94,0,8 152,14,5 178,34,3.6 212,38'
     ),
     drawBubbles('-110,70,7 -140,88,4 250,96,6'),
   ],
   features: [
     { label: 'Crumpled wings, still unfolding', position: [-96, -130] },
-    { label: 'Nymph shuck trailing behind', position: [-96, 250] },
+    { label: 'Nymph shuck trailing behind', position: [-92, 244] },
     { label: 'Hangs in the surface film', position: [-240, 34] },
   ],
 };

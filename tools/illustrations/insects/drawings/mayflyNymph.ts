@@ -139,8 +139,8 @@ export const MAYFLY_NYMPH: Drawing = {
   ],
   features: [
     { label: 'Three tails (a few kinds have two)', position: [-360, -122] },
-    { label: 'Gills along the abdomen', position: [-140, 132] },
-    { label: 'One pair of dark wing pads', position: [66, -102] },
+    { label: 'Gills along the abdomen', position: [-140, 140] },
+    { label: 'Dark wing pads on the back', position: [142, 0] },
     { label: 'Short, fine antennae', position: [378, 4] },
   ],
 };

@@ -20,12 +20,12 @@ const CLEAR_WING = {
 export const MAYFLY_SPINNER: Drawing = {
   rotationDegrees: -90,
   layers: [
-    drawFilament('-190,0,3 -320,3,2 -460,0,0.7', TAIL),
+    drawFilament('-190,0,3.4 -300,3,2.5 -410,0,1', TAIL),
     mirrorLayers(
-      drawFilament('-188,-4,3 -280,-50,2.3 -370,-130,1.6 -436,-226,0.7', TAIL),
+      drawFilament('-188,-4,3.4 -270,-54,2.8 -346,-144,2 -394,-254,1', TAIL),
       drawLegs(
         { color: '#8C6238' },
-        '140,-16,5.5 184,-58,3.5 236,-72,2.6 280,-104',
+        '140,-16,5.5 184,-58,3.5 226,-80,2.6 256,-120',
         '100,-24,5.5 150,-78,3.4 160,-124,2.6 180,-150',
         '56,-20,5.5 -14,-52,3.4 -64,-68,2.6 -92,-92'
       ),
@@ -82,6 +82,6 @@ export const MAYFLY_SPINNER: Drawing = {
   features: [
     { label: 'Clear wings, spread flat when spent', position: [190, -300] },
     { label: 'Thin, glossy body, often rusty', position: [-140, 66] },
-    { label: 'Very long, splayed tails', position: [-320, -150] },
+    { label: 'Very long, splayed tails', position: [-282, -154] },
   ],
 };

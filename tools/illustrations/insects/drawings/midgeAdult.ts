@@ -23,13 +23,13 @@ const WING_STYLE = {
 };
 
 export const MIDGE_ADULT: Drawing = {
-  rotationDegrees: 0,
+  rotationDegrees: -8,
   layers: [
     transformLayers('rotate(17 104 -30)', drawWing(WING, WING_STYLE)),
     drawLegs(
       { color: '#6F6650' },
-      '156,26,5.5 250,28,3.8 322,86,2.8 394,172',
-      '124,40,5.5 186,86,3.8 206,156,2.8 262,204',
+      '150,30,5.5 236,92,3.8 296,146,2.8 380,186',
+      '124,40,5.5 176,98,3.8 200,162,2.8 262,204',
       '92,36,5.5 -10,74,3.8 -92,150,2.8 -186,190'
     ),
     drawHairs(ABDOMEN, { color: '#7A7258', hairLength: 17, hairSpacing: 4 }),
@@ -38,7 +38,7 @@ export const MIDGE_ADULT: Drawing = {
     drawSegments(ABDOMEN, 8, '#4F5238', { bandColor: '#D0CEA4' }),
     drawPlate(
       parsePoints(
-        '54,-6 74,-42 116,-72 162,-66 186,-30 174,16 140,52 98,52 64,28'
+        '54,-6 68,-32 88,-40 120,-66 164,-62 186,-30 170,14 144,48 118,52 94,38 64,28'
       ),
       '#6C6C4C',
       {
@@ -53,21 +53,21 @@ export const MIDGE_ADULT: Drawing = {
     drawWing(WING, WING_STYLE),
     drawTube('82,4,2 64,-2,2 54,-6,6 46,-8,3', { color: '#E0D8B0' }),
     drawFilament('206,-12,3 226,-80,2 236,-150,0.8', PLUME),
-    drawFilament('202,22,3 212,42,2.5 204,58,1.5', { color: '#6F6650' }),
+    drawFilament('204,20,2.6 216,28,2.2 222,38,1.4', { color: '#6F6650' }),
     drawPlate(createEllipse([194, 4], 22, 24), '#6C6C4C'),
     drawEye([198, 4], 14, 18),
     drawFilament('214,-10,3 268,-56,2 322,-104,0.8', PLUME),
     drawPlate(createEllipse([214, -11], 8), '#3E3828'),
     drawLegs(
       { color: '#AFA174', hairLength: 6 },
-      '162,28,6.5 262,-4,4.2 356,6,3 452,-44',
+      '156,34,6 244,62,4 336,26,3 420,-40',
       '128,44,6.5 140,118,4.2 116,182,3 156,232',
       '96,42,6.5 26,108,4.2 -14,184,3 -98,228'
     ),
   ],
   features: [
-    { label: 'Two clear wings, shorter than the body', position: [-10, -164] },
-    { label: 'Feathery antennae on males', position: [306, -160] },
+    { label: 'Two clear wings, shorter than the body', position: [0, -176] },
+    { label: 'Feathery antennae on males', position: [316, -166] },
     { label: 'Long legs, like a mosquito', position: [64, 164] },
     { label: 'No tails', position: [-270, 66] },
   ],

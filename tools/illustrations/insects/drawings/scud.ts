@@ -9,7 +9,7 @@ import { createSpine } from '../parts/spine';
 import { drawMottling } from '../parts/textures';
 
 const BODY = createSpine(
-  '176,-30,48 80,-92,68 -50,-100,74 -164,-36,62 -204,64,42 -170,146,22'
+  '176,-30,48 80,-92,68 -50,-100,74 -164,-36,62 -204,64,42 -170,146,17'
 );
 const LIMB = {
   color: '#C2BC88',
@@ -36,7 +36,7 @@ export const SCUD: Drawing = {
   rotationDegrees: 0,
   layers: [
     fadeLayers(
-      0.5,
+      0.4,
       transformLayers(
         'translate(18 -10) rotate(-4)',
         drawLegs({ ...LIMB, color: '#8F8C5E' }, ...WALKING_LEGS)
@@ -60,6 +60,7 @@ export const SCUD: Drawing = {
       '-168,142,9 -134,180,6 -92,202,1.5',
       '-170,126,8 -136,150,5 -106,158,1.5',
     ].map((nodes) => drawTube(nodes, LIMB)),
+    drawLegs(LIMB, ...WALKING_LEGS),
     repeatAlongSpine(BODY, createRange(7, 0.05, 0.58), -0.86, SIDE_PLATE),
     drawSegments(BODY, 12, '#969F66', {
       bandColor: '#D6D4A2',
@@ -70,11 +71,11 @@ export const SCUD: Drawing = {
       ],
     }),
     drawPlate(
-      parsePoints('160,6 166,-38 196,-66 226,-42 242,-4 230,30 196,38'),
+      parsePoints('146,6 166,-36 204,-66 226,-44 240,-12 232,4 230,26 190,34'),
       '#A0A66C',
       { markings: [drawMottling('160,-66 242,38', '#4A5028', 40, 5)] }
     ),
-    drawEye([214, -14], 9, 14),
+    drawEye([218, -18], 7, 11),
   ],
   features: [
     { label: 'Curled back, flat from side to side', position: [-172, -158] },

@@ -85,7 +85,7 @@ export const SOWBUG: Drawing = {
     mirrorLayers(drawEye([202, -40], 6, 6)),
   ],
   features: [
-    { label: 'Flat, wide body with armor plates', position: [-212, 112] },
+    { label: 'Flat, wide body with armor plates', position: [-186, 0] },
     { label: 'Seven pairs of legs out to the sides', position: [-14, -208] },
     { label: 'Two forked tails', position: [-344, 0] },
     { label: 'One long pair of antennae', position: [284, 140] },

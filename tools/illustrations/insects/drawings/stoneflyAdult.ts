@@ -18,15 +18,15 @@ const DARK = '#3A2A1C';
 const ORANGE = '#DB8430';
 const FILAMENT = { color: '#6A4A28' };
 const WING = {
-  leadingEdge: '136,-40 40,-60 -120,-70 -250,-58 -312,-14',
-  trailingEdge: '-312,-14 -296,28 -220,52 -80,50 40,30 120,-8',
+  leadingEdge: '146,-30 40,-56 -120,-70 -250,-58 -312,-14',
+  trailingEdge: '-312,-14 -296,28 -220,52 -80,50 40,38 126,8',
 };
 const WING_STYLE = {
-  color: '#A8946E',
-  opacity: 0.74,
+  color: '#96794A',
+  opacity: 0.84,
   veinColor: '#33220F',
-  veinCount: 14,
-  crossveinSpacing: 40,
+  veinCount: 13,
+  crossveinSpacing: 27,
 };
 
 export const STONEFLY_ADULT: Drawing = {
@@ -83,7 +83,7 @@ export const STONEFLY_ADULT: Drawing = {
     mirrorLayers(drawEye([256, -37], 12, 10), drawEye([258, -10], 3, 3)),
   ],
   features: [
-    { label: 'Veined wings lie flat on the back', position: [-170, 108] },
+    { label: 'Veined wings lie flat on the back', position: [-170, 112] },
     { label: 'Two stout tails', position: [-392, 0] },
     { label: 'Square plate behind the head', position: [158, -96] },
     { label: 'Long antennae', position: [404, 10] },

@@ -17,7 +17,7 @@ const DARK = '#38230E';
 const GOLD = '#DDAE4E';
 const FILAMENT = { color: '#B07E32', hairLength: 7, hairSpacing: 8 };
 const WING_PADS = drawPlate(
-  mirrorOutline('44,0 42,-44 20,-62 -24,-72 -56,-68 -50,-42 -36,-18 -36,0'),
+  mirrorOutline('42,0 40,-40 20,-56 -24,-72 -60,-76 -52,-48 -32,-20 -28,0'),
   DARK,
   {
     gloss: 0.3,
@@ -25,7 +25,10 @@ const WING_PADS = drawPlate(
       mirrorLayers(
         drawPatch('28,-16 30,-40 10,-46 2,-30 12,-24', GOLD),
         drawPatch('0,-56 -26,-64 -48,-62 -30,-50', GOLD),
-        drawPatch('-4,-8 -8,-28 -24,-30 -22,-12', GOLD)
+        drawLine('6,-8 -8,-14 -12,-30 -26,-38', GOLD, 5)
+      ),
+      mirrorLayers(
+        drawLine('-60,-76 -52,-48 -32,-20 -28,0', '#F2D488', 9, 0.9)
       ),
       drawLine('42,0 -34,0', GOLD, 3),
     ],
@@ -38,7 +41,7 @@ export const STONEFLY_NYMPH: Drawing = {
     mirrorLayers(
       drawFilament('-236,-16,7 -320,-46,5 -410,-88,3 -490,-110,1', FILAMENT),
       drawFilament('280,-30,4.5 346,-58,3.2 416,-100,2 462,-152,0.8', FILAMENT),
-      ...[146, 66, -14].map((x) => drawTuft([x, -46], -112, 50, '#F4EEDC')),
+      ...[146, 66, -14].map((x) => drawTuft([x, -46], -112, 50, '#E2D2A8')),
       drawLegs(
         {
           color: '#CB9C46',
@@ -63,19 +66,24 @@ export const STONEFLY_NYMPH: Drawing = {
         ],
       }
     ),
+    drawPlate(mirrorOutline('220,0 200,-34 100,-44 10,-46 -6,0'), '#A87C36'),
     transformLayers('translate(26 0)', WING_PADS),
     transformLayers('translate(104 0)', WING_PADS),
     drawPlate(
-      mirrorOutline('298,0 292,-26 272,-46 240,-56 216,-44 210,0'),
+      mirrorOutline('294,0 290,-24 268,-40 244,-56 218,-48 210,0'),
       '#C89A42',
       {
         markings: [
           drawPatch(
-            '288,-22 262,-34 240,-22 236,0 240,22 262,34 288,22 278,0',
+            '288,-22 256,-42 238,-24 234,0 238,24 256,42 288,22 280,0',
             DARK,
             0.9
           ),
-          drawLine('262,-20 272,-10 262,0 272,10 262,20', GOLD, 4),
+          mirrorLayers(
+            drawPatch('252,-14 258,-24 244,-22', GOLD),
+            drawLine('236,-16 226,-34 224,-50', DARK, 7)
+          ),
+          drawPatch('272,0 258,-6 246,0 258,6', GOLD),
         ],
       }
     ),
@@ -98,7 +106,7 @@ export const STONEFLY_NYMPH: Drawing = {
   features: [
     { label: 'Only two tails', position: [-370, 0] },
     { label: 'No gills along the abdomen', position: [-150, 92] },
-    { label: 'Two pairs of patterned wing pads', position: [28, -132] },
+    { label: 'Two pairs of patterned wing pads', position: [26, -146] },
     { label: 'Long antennae', position: [384, 16] },
   ],
 };

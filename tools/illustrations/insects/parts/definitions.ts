@@ -1,4 +1,4 @@
-/** The gradients and the filter that the parts refer to by ID. */
+/** The paint servers and the filter that the parts refer to by ID. */
 export const SVG_DEFINITIONS = `<defs>
   <radialGradient id="highlight" cx="0.48" cy="0.3" r="0.42" fy="0.2">
     <stop offset="0" stop-color="#FFFDF2"/>
@@ -17,6 +17,9 @@ export const SVG_DEFINITIONS = `<defs>
     <stop offset="0.6" stop-color="#7FC0DE" stop-opacity="0.3"/>
     <stop offset="1" stop-color="#9CD0E6" stop-opacity="0"/>
   </radialGradient>
+  <pattern id="facets" width="3.2" height="3.2" patternUnits="userSpaceOnUse" patternTransform="rotate(35)">
+    <circle cx="1.6" cy="1.6" r="1" fill="#FFF1D6" fill-opacity="0.22"/>
+  </pattern>
   <linearGradient id="film">
     <stop offset="0" stop-color="#3F86AD" stop-opacity="0"/>
     <stop offset="0.25" stop-color="#3F86AD" stop-opacity="0.85"/>

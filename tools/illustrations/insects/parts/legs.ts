@@ -23,7 +23,7 @@ function drawLegSegment(
   radius: number,
   style: LimbStyle
 ): string {
-  const nodes = createRange(SEGMENT_PROFILE.length, -0.02, 1.02).map(
+  const nodes = createRange(SEGMENT_PROFILE.length).map(
     (ratio, index) =>
       `${interpolatePoint(from, to, ratio)},${radius * SEGMENT_PROFILE[index]}`
   );
@@ -37,13 +37,11 @@ function drawTarsus(
 ): string {
   const jointRatios = hasSingleClaw ? [0, 1] : [0, 0.45, 0.75, 1];
   const joints = jointRatios.map((ratio) => interpolatePoint(root, tip, ratio));
-  const segments = joints
-    .slice(1)
-    .map((joint, index) =>
-      drawLegSegment(joints[index], joint, radius * (1 - index * 0.12), {
-        color: darkenColor(color, 0.15),
-      })
-    );
+  const segments = joints.slice(1).map((joint, index) =>
+    drawLegSegment(joints[index], joint, radius * (1 - index * 0.12), {
+      color: darkenColor(color, 0.15),
+    })
+  );
   const angle = createSpine(`${root} ${tip}`).getAngle(1);
   const claws = (hasSingleClaw ? [16] : [-30, 30]).map(
     (spread) =>

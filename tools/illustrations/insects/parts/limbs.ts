@@ -3,7 +3,7 @@ import { createOutlinePath, offsetPoint } from '../../shared/geometry';
 import { createRandom } from '../../shared/random';
 import { createRange } from './outline';
 import { clipLayers, fillShape, strokePath } from './paint';
-import { createSpine, getStrip, type Spine } from './spine';
+import { createSpine, getRoundedOutline, getStrip, type Spine } from './spine';
 
 export interface LimbStyle {
   color: string;
@@ -54,7 +54,7 @@ function getCrossLines(spine: Spine, ratios: number[]): string {
 export function drawTube(nodes: string, style: LimbStyle): string {
   const { color, bandColor } = style;
   const spine = createSpine(nodes);
-  const outline = getStrip(spine);
+  const outline = getRoundedOutline(spine);
   const shadowColor = darkenColor(color, 0.7);
   const lowerSide = spine.getPoint(0.5, 1)[1] > spine.getPoint(0.5)[1] ? 1 : -1;
   const fillStrip = (from: number, to: number, paint: string): string =>

@@ -15,11 +15,11 @@ export const DUN_WING_STYLE: WingStyle = {
 /** Draws the thorax and head of a dun from the side, around (130, 0). */
 export function drawDunForebody(): string {
   return [
-    drawFilament('246,-14,2.4 270,-32,1.5 294,-40,0.6', { color: '#5B4E2C' }),
+    drawFilament('248,-10,2 266,-22,1.2 284,-26,0.5', { color: '#5B4E2C' }),
     drawPlate(parsePoints('170,-32 204,-28 220,-6 208,22 174,32'), '#7F7B3E'),
     drawPlate(
       parsePoints(
-        '44,-8 62,-32 100,-46 146,-56 180,-36 190,2 172,38 122,54 74,48 48,30'
+        '44,-10 62,-30 82,-34 110,-50 150,-56 180,-36 190,2 172,32 146,38 122,52 98,46 70,50 46,36'
       ),
       '#918D48',
       {
@@ -41,7 +41,7 @@ export function drawDunForebody(): string {
       parsePoints('204,-14 224,-28 248,-18 258,6 244,22 214,18'),
       '#8D8647'
     ),
-    drawEye([226, -16], 20, 21, '#8A3E1E'),
+    drawEye([228, -14], 18, 17, '#8A3E1E'),
     drawEye([250, -8], 3.5, 4),
   ].join('');
 }

@@ -55,6 +55,7 @@ export function drawEye(
   radiusY: number,
   color = '#241812'
 ): string {
+  const outline = createEllipse([x, y], radiusX, radiusY);
   const reflection = createEllipse(
     [x, y + radiusY * 0.35],
     radiusX * 0.65,
@@ -66,8 +67,11 @@ export function drawEye(
     radiusY * 0.15
   );
   return (
-    drawPlate(createEllipse([x, y], radiusX, radiusY), color, {
-      markings: [fillShape(reflection, lightenColor(color, 0.3), 0.25)],
-    }) + fillShape(glint, '#FFFFFF', 0.65)
+    drawPlate(outline, color, {
+      markings: [
+        fillShape(reflection, lightenColor(color, 0.3), 0.15),
+        fillShape(outline, 'url(#facets)'),
+      ],
+    }) + fillShape(glint, '#FFFFFF', 0.35)
   );
 }

@@ -87,3 +87,21 @@ export function getStrip(spine: Spine, fromOffset = -1, toOffset = 1): Point[] {
     ...ratios.map((ratio) => spine.getPoint(1 - ratio, toOffset)),
   ];
 }
+
+/** Returns the outline of `spine`, with a rounded cap at each end. */
+export function getRoundedOutline(spine: Spine): Point[] {
+  const strip = getStrip(spine);
+  const getCap = (ratio: number, direction: number): Point =>
+    offsetPoint(
+      spine.getPoint(ratio),
+      spine.getAngle(ratio),
+      direction * spine.getRadius(ratio) * 0.7
+    );
+  const edgeLength = strip.length / 2;
+  return [
+    ...strip.slice(0, edgeLength),
+    getCap(1, 1),
+    ...strip.slice(edgeLength),
+    getCap(0, -1),
+  ];
+}

@@ -1,20 +1,18 @@
-import type { Point } from '../../shared/geometry';
 import { createEllipse, createRange, parseTuples } from './outline';
 import { drawLine, fillShape } from './paint';
 
 /** Draws the surface film from the side, with water fading out below it. */
 export function drawSurfaceFilm(
-  [x, y]: Point,
-  width: number,
-  depth: number
+  y: number,
+  frameWidth: number,
+  frameHeight: number
 ): string {
-  const left = x - width / 2;
   const getRipple = (offsetY: number): string =>
-    createRange(13, left, left + width)
-      .map((rippleX, index) => `${rippleX},${y + offsetY + (index % 2) * 6}`)
+    createRange(13, 0, frameWidth)
+      .map((x, index) => `${x},${y + offsetY + (index % 2) * 7}`)
       .join(' ');
   return [
-    `<polygon points="${getRipple(0)} ${left + width},${y + depth} ${left},${y + depth}" fill="url(#water)"/>`,
+    `<polygon points="${getRipple(0)} ${frameWidth},${frameHeight} 0,${frameHeight}" fill="url(#water)"/>`,
     drawLine(getRipple(0), 'url(#film)', 5, 1),
     drawLine(getRipple(13), 'url(#film)', 2, 0.3),
   ].join('');

@@ -3,19 +3,15 @@ import {
   createOutlinePath,
   type Point,
 } from '../../shared/geometry';
-import { createRandom } from '../../shared/random';
-import { createRange, getDistance } from './outline';
+import { createRange } from './outline';
 import { clipLayers, fillShape, strokePath } from './paint';
 import { createSpine } from './spine';
-
-const VEIN_SAMPLE_COUNT = 70;
-
-export interface WingShape {
-  /** Points of the leading edge, from the root to the tip. */
-  leadingEdge: string;
-  /** Points of the trailing edge, from the tip back to the root. */
-  trailingEdge: string;
-}
+import {
+  createVeins,
+  getCrossveins,
+  VEIN_SAMPLE_COUNT,
+  type WingShape,
+} from './venation';
 
 export interface WingStyle {
   color: string;
@@ -33,54 +29,9 @@ function sampleCurve(points: string, count: number): Point[] {
   return createRange(count).map((ratio) => spine.getPoint(ratio));
 }
 
-function findNearestIndex(points: Point[], target: Point): number {
-  const distances = points.map((point) => getDistance(point, target));
-  return distances.indexOf(Math.min(...distances));
-}
-
-/** Returns a vein that follows `leadingEdge`, then diverges to reach `end`. */
-function createVein(leadingEdge: string, end: Point): Point[] {
-  const costa = createSpine(leadingEdge);
-  const root = costa.getPoint(0);
-  const reach =
-    Math.min(1, getDistance(root, end) / getDistance(root, costa.getPoint(1))) *
-    0.86;
-  const [anchorX, anchorY] = costa.getPoint(reach);
-  return createRange(VEIN_SAMPLE_COUNT).map((ratio) => {
-    const [x, y] = costa.getPoint(ratio * reach);
-    const divergence = 0.6 * ratio + 0.4 * ratio ** 3;
-    return [
-      x + (end[0] - anchorX) * divergence,
-      y + (end[1] - anchorY) * divergence,
-    ];
-  });
-}
-
-function getCrossveins(
-  vein: Point[],
-  neighbor: Point[],
-  spacing: number
-): string {
-  const random = createRandom(vein.join());
-  const step =
-    (spacing * vein.length) / getDistance(vein[0], vein[vein.length - 1]);
-  let pathData = '';
-  for (
-    let position = 12 + random.getBetween(0, step);
-    position < vein.length;
-    position += step * random.getBetween(0.7, 1.3)
-  ) {
-    const start = vein[Math.floor(position)];
-    pathData += `M${start}L${neighbor[findNearestIndex(neighbor, start)]}`;
-  }
-  return pathData;
-}
-
 /** Draws a pleated membrane with a fan of veins joined by crossveins. */
-export function drawWing(
-  { leadingEdge, trailingEdge }: WingShape,
-  style: WingStyle
-): string {
+export function drawWing(shape: WingShape, style: WingStyle): string {
+  const { leadingEdge, trailingEdge } = shape;
   const {
     color,
     opacity,
@@ -94,24 +45,17 @@ export function drawWing(
     ...sampleCurve(leadingEdge, 24).slice(0, -1),
     ...sampleCurve(trailingEdge, 30).slice(1),
   ];
-  const veins = sampleCurve(trailingEdge, veinCount + 1)
-    .slice(0, -1)
-    .map((end) => createVein(leadingEdge, end));
+  const veins = createVeins(shape, veinCount);
   const venation = veins.flatMap((vein, index) => {
     const isConvex = index % 2 === 0;
     return [
       strokePath(
-        createCurvePath(vein.slice(16)),
+        createCurvePath(vein.slice(24)),
         isConvex ? veinColor : '#FFFFFF',
         9,
         0.09
       ),
-      strokePath(
-        createCurvePath(vein.slice(isConvex ? 0 : 12)),
-        veinColor,
-        isConvex ? 1.6 : 1.1,
-        0.8
-      ),
+      strokePath(createCurvePath(vein), veinColor, isConvex ? 1.6 : 1.1, 0.8),
       strokePath(
         getCrossveins(vein, veins[index - 1] ?? costa, crossveinSpacing),
         veinColor,
@@ -122,7 +66,7 @@ export function drawWing(
   });
   return [
     fillShape(outline, color, opacity),
-    fillShape(outline, 'url(#sheen)', 1.15 - opacity),
+    fillShape(outline, 'url(#sheen)', 0.85 - 0.7 * opacity),
     clipLayers(outline, [
       ...markings,
       ...venation,
