@@ -1,0 +1,132 @@
+import type { Point } from '../../illustrations/shared/geometry';
+import type { Animation } from '../animation';
+import { drawBank } from '../scenes/bank';
+import {
+  drawIndicatorDrift,
+  drawRetrieve,
+  drawSplitShot,
+  drawSurfaceDrift,
+  drawSwing,
+  RETRIEVE_START,
+  SWING_START,
+} from '../scenes/presentations';
+import { createRiverScene } from '../scenes/river';
+import { animateScenes, type Scene } from '../scenes/scene';
+import { LANDSCAPES, SKIES } from '../scenes/settings';
+import {
+  addFloatant,
+  addFly,
+  addKnot,
+  addLine,
+  createDiagramScenes,
+} from './diagram';
+import { drawCast, drawDropperDrift, drawIndicatorDepth } from './riverScenes';
+import { LINE_AND_LEADER, tieFly, TIPPET } from './standardRig';
+
+const DRY_FLY = 'flies/parachute-adams-gray';
+const EMERGER = 'flies/klinkhammer-olive';
+const NYMPH = 'flies/pheasant-tail-brown';
+const SOFT_HACKLE = 'flies/partridge-and-orange-orange';
+const STREAMER = 'flies/woolly-bugger-olive';
+
+const TOP_FLY_EYE: Point = [500, 270];
+const TOP_FLY_BEND: Point = [284, 328];
+const DROPPER_EYE: Point = [470, 600];
+
+function createFishingScene(...layers: Scene[]): Scene {
+  return createRiverScene(LANDSCAPES.summer, SKIES.midday, layers);
+}
+
+/** Rig animations by tutorial ID. */
+export const RIG_ANIMATIONS: Record<string, Animation> = {
+  'rig-dry': animateScenes([
+    ...createDiagramScenes([
+      LINE_AND_LEADER,
+      TIPPET,
+      [...tieFly(DRY_FLY, 'improved-clinch'), addFloatant([230, 560])],
+    ]),
+    createFishingScene((progress) => drawSurfaceDrift(DRY_FLY, progress)),
+  ]),
+  'rig-emerger': animateScenes([
+    ...createDiagramScenes([
+      LINE_AND_LEADER,
+      TIPPET,
+      [...tieFly(EMERGER, 'davy'), addFloatant([276, 520])],
+    ]),
+    createFishingScene((progress) => drawSurfaceDrift(EMERGER, progress)),
+  ]),
+  'rig-indicator': animateScenes([
+    ...createDiagramScenes([
+      [...LINE_AND_LEADER, ...TIPPET],
+      [
+        ...tieFly(NYMPH, 'improved-clinch'),
+        (ratio) => drawSplitShot([408, 295], 2 * ratio),
+      ],
+    ]),
+    createFishingScene(drawIndicatorDepth),
+    createFishingScene((progress) => drawIndicatorDrift(NYMPH, 100, progress)),
+  ]),
+  'rig-soft-hackle': animateScenes([
+    ...createDiagramScenes([
+      [...LINE_AND_LEADER, ...TIPPET],
+      tieFly(SOFT_HACKLE, 'improved-clinch'),
+    ]),
+    createFishingScene((progress) =>
+      drawCast(SOFT_HACKLE, SWING_START, progress)
+    ),
+    createFishingScene(drawSwing),
+  ]),
+  'rig-streamer': animateScenes([
+    ...createDiagramScenes([
+      [...LINE_AND_LEADER, ...TIPPET],
+      tieFly(STREAMER, 'non-slip-loop'),
+    ]),
+    createFishingScene(
+      () => drawBank(LANDSCAPES.summer),
+      (progress) => drawCast(STREAMER, RETRIEVE_START, progress)
+    ),
+    createFishingScene(() => drawBank(LANDSCAPES.summer), drawRetrieve),
+  ]),
+  'rig-dry-dropper': animateScenes([
+    ...createDiagramScenes([
+      [
+        addLine('flyLine', [
+          [-20, 56],
+          [100, 68],
+          [220, 72],
+        ]),
+        addLine('leader', [
+          [220, 72],
+          [490, 72],
+          [558, 73],
+          [627, 102],
+          [656, 171],
+          [627, 240],
+          [558, 269],
+          TOP_FLY_EYE,
+        ]),
+        addFly('flies/stimulator-orange', TOP_FLY_EYE),
+      ],
+      [
+        addLine('tippet', [
+          TOP_FLY_BEND,
+          [240, 358],
+          [228, 408],
+          [256, 454],
+          [310, 470],
+          [380, 470],
+          [500, 470],
+          [550, 471],
+          [595, 490],
+          [614, 535],
+          [595, 580],
+          [550, 599],
+          DROPPER_EYE,
+        ]),
+        addKnot('improved-clinch', TOP_FLY_BEND, [112, 320]),
+      ],
+      [addFly('flies/copper-john-red', DROPPER_EYE, 190)],
+    ]),
+    createFishingScene(drawDropperDrift),
+  ]),
+};
