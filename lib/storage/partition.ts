@@ -38,7 +38,9 @@ export class Partition {
   listRecords<Name extends CollectionName>(
     collection: Name
   ): readonly StoredRecord<Name>[] {
-    return this.records[collection].listValues() as StoredRecord<Name>[];
+    return this.records[
+      collection
+    ].listValues() as readonly StoredRecord<Name>[];
   }
 
   getRecord<Name extends CollectionName>(

@@ -25,6 +25,7 @@ export interface SyncState {
   failure: SyncFailure | null;
   /** Syncs the records, then the photos. Does nothing offline or signed out, and never rejects. */
   syncNow(): Promise<void>;
+  /** Queues the failed ones of `items` again, then syncs. */
   retryItems(items: readonly PendingItem[]): Promise<void>;
   /** Runs `task` in each sync and ignores its rejection. Returns the function that removes it. */
   addSyncTask(phase: SyncPhase, task: SyncTask): () => void;

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { PendingItemList } from '@/components/sync/PendingItemList';
+import { SyncActionButton } from '@/components/sync/SyncActionButton';
+import { RecordsGate } from '@/components/ui/RecordsGate';
+import { Screen } from '@/components/ui/Screen';
+
+export default function SyncScreen(): ReactElement {
+  return (
+    <Screen title="Sync" isScrollable={false} footer={<SyncActionButton />}>
+      <RecordsGate subject="your records" className="px-4">
+        <PendingItemList />
+      </RecordsGate>
+    </Screen>
+  );
+}
