@@ -1,18 +1,15 @@
 import { CHAR_SPECIES } from './fish/charSpecies';
 import { drawFish } from './fish/drawFish';
 import { OTHER_SPECIES } from './fish/otherSpecies';
+import { SEA_RUN_SPECIES } from './fish/seaRunSpecies';
+import { SUNFISH_SPECIES } from './fish/sunfishSpecies';
 import { TROUT_SPECIES } from './fish/troutSpecies';
 import { drawHomeHero } from './landscapes/homeHero';
 import { drawPaywall } from './landscapes/paywall';
 import { drawLearnTile, drawMapTile } from './landscapes/tiles';
 import { drawWelcome } from './landscapes/welcome';
 import { RISE_DRAWINGS } from './rises/riseDrawings';
-import {
-  drawCamera,
-  drawEmptyMap,
-  drawEmptySearch,
-  drawLocation,
-} from './states/equipmentStates';
+import { drawCamera, drawEmptySearch } from './states/equipmentStates';
 import { drawError } from './states/errorState';
 import { drawEmptyFlyBox, drawKit, drawLocked } from './states/flyBoxStates';
 import {
@@ -20,7 +17,9 @@ import {
   drawEmptyCatchLog,
   drawEmptyHatchLog,
 } from './states/journalStates';
-import { drawEmptyWater, drawOffline, drawSynced } from './states/riverStates';
+import { drawEmptyMap, drawLocation } from './states/mapStates';
+import { drawOffline } from './states/offlineState';
+import { drawEmptyWater, drawSynced } from './states/riverStates';
 import { positionDrawing } from './svg';
 
 interface Illustration {
@@ -36,7 +35,13 @@ export interface Collection {
   illustrations: Illustration[];
 }
 
-const SPECIES = { ...TROUT_SPECIES, ...CHAR_SPECIES, ...OTHER_SPECIES };
+const SPECIES = {
+  ...TROUT_SPECIES,
+  ...CHAR_SPECIES,
+  ...SEA_RUN_SPECIES,
+  ...SUNFISH_SPECIES,
+  ...OTHER_SPECIES,
+};
 
 function createIllustrations(
   width: number,

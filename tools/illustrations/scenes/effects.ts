@@ -47,6 +47,16 @@ export function blurDrawing(content: string, radius: number): string {
   return `<filter id="${id}" x="-40%" y="-100%" width="180%" height="300%" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${radius}"/></filter><g filter="url(#${id})">${content}</g>`;
 }
 
+/** Clips `layers` to `path`, fading out over about `2 * blurRadius` units. */
+export function featherDrawing(
+  path: string,
+  blurRadius: number,
+  layers: string[]
+): string {
+  const id = randomUUID();
+  return `<mask id="${id}">${blurDrawing(fillPath(path, 'white'), blurRadius)}</mask><g mask="url(#${id})">${layers.join('')}</g>`;
+}
+
 export function addShadow(content: string): string {
   const id = randomUUID();
   return `<filter id="${id}" x="-40%" y="-40%" width="180%" height="190%" color-interpolation-filters="sRGB"><feDropShadow dx="0" dy="7" stdDeviation="6" flood-color="#06263D" flood-opacity="0.24"/></filter><g filter="url(#${id})">${content}</g>`;

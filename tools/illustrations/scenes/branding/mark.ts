@@ -1,3 +1,4 @@
+import { clipDrawing } from '../effects';
 import {
   createEllipsePath,
   drawCircle,
@@ -6,33 +7,39 @@ import {
   strokePath,
 } from '../svg';
 
-const WING_PANELS = [
-  'M112,-44C170,-150 130,-310 26,-384C8,-396 -12,-392 -26,-378C60,-290 104,-170 96,-40Z',
-  'M78,-38C82,-160 40,-272 -40,-356C-60,-320 -70,-280 -68,-244C-4,-186 44,-116 66,-34Z',
-  'M48,-28C26,-100 -12,-160 -64,-212C-52,-130 -10,-84 30,-20Z',
-];
+const WING =
+  'M132,-42C200,-150 160,-330 30,-402C-30,-432 -96,-340 -94,-250C-92,-150 -10,-90 52,-26Q92,-48 132,-42Z';
 const BODY =
-  'M160,-8C130,-34 70,-20 24,2C-60,34 -150,24 -222,-46C-176,70 -50,104 60,78C120,72 176,48 160,-8Z';
+  'M176,4C160,-34 90,-28 40,0C-50,44 -150,36 -236,-44L-244,-36C-180,76 -60,104 60,78C130,80 190,52 176,4Z';
 const TAILS =
-  'M-214,-36C-262,-90 -282,-160 -280,-240M-214,-36C-280,-76 -326,-124 -352,-186';
+  'M-222,-22C-286,-90 -300,-190 -272,-296C-322,-196 -310,-96 -238,-26ZM-226,-28C-300,-72 -356,-140 -378,-232C-378,-134 -320,-62 -232,-16Z';
+
+/** Clip regions; the gaps between them show as wing veins and body segments. */
+const WING_PANELS =
+  'M116,-20Q130,-270 -50,-420H220V-20ZM102,-20Q110,-262 -70,-406L-130,-310Q40,-200 88,-20ZM74,-20Q24,-184 -130,-284V-20Z';
+const BODY_SEGMENTS =
+  'M4,-60Q6,40 40,120H220V-60ZM-9,-60Q-7,40 27,120H-52Q-64,40 -40,-60ZM-53,-60Q-77,40 -65,120H-140Q-130,30 -76,-60ZM-89,-60Q-143,30 -153,120H-260V-60Z';
 
 /** The inner ellipse sits higher than the outer one, so the ring is thickest in front. */
 function drawRing(radius: number, color: string): string {
-  const outer = createEllipsePath([0, 226], radius, radius * 0.3);
-  const inner = createEllipsePath([0, 220], radius - 34, radius * 0.3 - 17);
+  const outer = createEllipsePath([0, 238], radius, radius * 0.32);
+  const inner = createEllipsePath([0, 229], radius - 46, radius * 0.32 - 24);
   return `<path d="${outer}${inner}" fill="${color}" fill-rule="evenodd"/>`;
 }
 
-/** Draws a mayfly above rise rings, within 450 units of the origin. */
-export function drawMark(color: string, wingColor: string): string {
+/** Draws a mayfly above rise rings, within 470 units of the origin. */
+export function drawMark(color: string, accentColor: string): string {
   const mayfly = [
-    ...WING_PANELS.map((path) => fillPath(path, wingColor)),
-    fillPath(BODY, color),
-    drawCircle([192, 2], 36, color),
-    strokePath(TAILS, color, 14),
+    clipDrawing(WING_PANELS, [fillPath(WING, accentColor)]),
+    clipDrawing(BODY_SEGMENTS, [fillPath(BODY, color)]),
+    drawCircle([200, 6], 34, color),
+    fillPath(TAILS, color),
+    strokePath(TAILS, color, 5),
   ].join('');
-  return (
-    positionDrawing(mayfly, [44, 10], 0.94) +
-    [130, 250, 370].map((radius) => drawRing(radius, color)).join('')
-  );
+  return [
+    positionDrawing(mayfly, [66, -2], 0.96),
+    drawRing(376, color),
+    drawRing(236, color),
+    fillPath(createEllipsePath([0, 230], 88, 24), accentColor),
+  ].join('');
 }

@@ -11,7 +11,7 @@ import { drawMark } from './mark';
 
 const SIZE = 1024;
 /** Fits the mark in the safe zone of an Android adaptive icon, a circle of 66 dp in 108. */
-const ADAPTIVE_SCALE = 0.64;
+const ADAPTIVE_SCALE = 0.66;
 
 function rasterizeMark(
   mark: string,

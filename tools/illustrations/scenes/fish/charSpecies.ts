@@ -1,6 +1,6 @@
 import { PALETTE } from '../palette';
-import { createSalmonid } from './anatomy';
 import { createPatch, createSpots, createVermiculation } from './markings';
+import { createSalmonid } from './salmonidAnatomy';
 import type { Species } from './types';
 
 export const CHAR_SPECIES: Record<string, Species> = {

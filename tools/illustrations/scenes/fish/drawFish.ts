@@ -1,7 +1,7 @@
 import { darkenColor } from '../../shared/color';
 import { createRandom } from '../../shared/random';
-import { blurDrawing, clipDrawing } from '../effects';
-import { fillPath, mapPathPoints, strokePath } from '../svg';
+import { clipDrawing, featherDrawing } from '../effects';
+import { mapPathPoints, strokePath } from '../svg';
 import {
   createBandPath,
   createBodyMapping,
@@ -15,18 +15,6 @@ import { drawHead } from './head';
 import type { Species } from './types';
 
 const CENTER_X = 360;
-
-function createSectionPath(
-  startX: number,
-  endX: number,
-  halfHeight: number
-): string {
-  return createBandPath(
-    (x, level) => [x, level * halfHeight],
-    [startX, endX],
-    [-1, 1]
-  );
-}
 
 /** Draws a straight fish that faces right, centered on the origin. */
 export function drawFish(species: Species): string {
@@ -44,9 +32,11 @@ export function drawFish(species: Species): string {
     color: species.ventralFinColor,
     leadingEdgeColor: species.ventralEdgeColor,
   };
-  const tailBlend = blurDrawing(
-    fillPath(createSectionPath(rearX - 50, rearX + 16, 60), finColor),
-    10
+  // The body fades out at its rear end, where the tail rays begin.
+  const opaqueRegion = createBandPath(
+    (x, level) => [x, level * 180],
+    [rearX + 20, snoutX + 40],
+    [-1, 1]
   );
   const layers = [
     drawTail(species),
@@ -56,17 +46,17 @@ export function drawFish(species: Species): string {
     ...anatomy.ventralFins.map((fin) =>
       drawFin(fin, getBodyPoint, ventralColors)
     ),
-    clipDrawing(outline, [
-      drawSkin(getBodyPoint, [rearX, snoutX], bodyColors),
-      ...species.markings.map((drawMarking) =>
-        drawMarking(getBodyPoint, random)
-      ),
-      drawScales(anatomy, getBodyPoint, random),
-      drawLighting(anatomy, getBodyPoint),
-      tailBlend,
-      drawHead(species, getBodyPoint),
-    ]),
-    clipDrawing(createSectionPath(rearX + 26, snoutX + 5, 140), [
+    featherDrawing(opaqueRegion, 8, [
+      clipDrawing(outline, [
+        drawSkin(getBodyPoint, [rearX, snoutX], bodyColors),
+        ...species.markings.map((drawMarking) =>
+          drawMarking(getBodyPoint, random)
+        ),
+        drawScales(anatomy, getBodyPoint, random),
+        drawLighting(anatomy, getBodyPoint),
+        drawHead(species, getBodyPoint),
+      ]),
+
       strokePath(outline, darkenColor(bodyColors[0], 0.2), 1.4, 0.6),
     ]),
     drawFin(anatomy.pectoralFin, getBodyPoint, ventralColors),

@@ -84,7 +84,7 @@ function drawMembrane(
         strokePath(createPolylinePath(edge), lightenColor(color, 0.4), 22, 0.6),
         8
       ),
-      freeEdgeColor
+      freeEdgeColor && kind !== 'adipose'
         ? strokePath(createPolylinePath(edge), freeEdgeColor, 9, 0.85)
         : '',
       kind === 'adipose' ? '' : rays,

@@ -47,7 +47,7 @@ function drawJaw(
 ): string {
   const [, snoutX] = getBodyRange(anatomy);
   const tip = getBodyPoint(snoutX - 1, 0.3);
-  const [cornerX, cornerY] = getBodyPoint(snoutX - anatomy.jawLength, 0.46);
+  const [cornerX, cornerY] = getBodyPoint(snoutX - anatomy.jawLength, 0.36);
   const [middleX, middleY] = interpolatePoint(tip, [cornerX, cornerY], 0.5);
   const thickness = anatomy.jawLength / 7;
   const gape: Point[] = [tip, [middleX, middleY - 1], [cornerX + 5, cornerY]];

@@ -15,6 +15,12 @@ import {
 } from '../svg';
 import type { Marking, Range } from './types';
 
+export const SPOT_COLOR = '#20231C';
+export const SPOTTED_FINS = {
+  dorsalSpotColor: SPOT_COLOR,
+  tailSpotColor: SPOT_COLOR,
+};
+
 interface Area {
   color: string;
   x: Range;

@@ -1,56 +1,13 @@
-import { createSalmonid, TROUT } from './anatomy';
-import { createBars, createPatch, createSpots } from './markings';
+import { BROWN_TROUT } from './brownTrout';
+import {
+  createBars,
+  createPatch,
+  createSpots,
+  SPOT_COLOR,
+  SPOTTED_FINS,
+} from './markings';
+import { createSalmonid, TROUT } from './salmonidAnatomy';
 import type { Species } from './types';
-
-const SPOT_COLOR = '#20231C';
-const SPOTTED_FINS = { dorsalSpotColor: SPOT_COLOR, tailSpotColor: SPOT_COLOR };
-
-export const BROWN_TROUT: Species = {
-  anatomy: createSalmonid({ depthRatio: 1, forkDepth: 12, jawLength: 76 }),
-  bodyColors: [
-    '#463C1E',
-    '#77602A',
-    '#B98F38',
-    '#DDAE45',
-    '#F0C95E',
-    '#FAF0CF',
-  ],
-  finColor: '#8A6F33',
-  ventralFinColor: '#CF9E3F',
-  dorsalSpotColor: SPOT_COLOR,
-  markings: [
-    createSpots({
-      color: '#2E2012',
-      haloColor: '#EBD9A0',
-      x: [170, 552],
-      level: [-0.72, 0.12],
-      count: 105,
-      radius: 4.8,
-    }),
-    createSpots({
-      color: '#2E2012',
-      x: [150, 620],
-      level: [-0.96, -0.74],
-      count: 50,
-      radius: 2.8,
-    }),
-    createSpots({
-      color: '#2E2012',
-      x: [572, 618],
-      level: [-0.5, 0.3],
-      count: 8,
-      radius: 3.6,
-    }),
-    createSpots({
-      color: '#C93A18',
-      haloColor: '#FFF6DE',
-      x: [140, 530],
-      level: [0.18, 0.46],
-      count: 22,
-      radius: 4,
-    }),
-  ],
-};
 
 export const TROUT_SPECIES: Record<string, Species> = {
   'rainbow-trout': {
@@ -74,10 +31,10 @@ export const TROUT_SPECIES: Record<string, Species> = {
         blurRadius: 8,
       }),
       createPatch({
-        color: '#E0707A',
-        x: [558, 628],
-        level: [-0.2, 0.6],
-        blurRadius: 8,
+        color: '#D88488',
+        x: [548, 618],
+        level: [-0.25, 0.6],
+        blurRadius: 12,
       }),
       createSpots({
         color: SPOT_COLOR,
@@ -178,73 +135,6 @@ export const TROUT_SPECIES: Record<string, Species> = {
         level: [-0.92, -0.3],
         count: 50,
         radius: 3.2,
-      }),
-    ],
-  },
-  steelhead: {
-    anatomy: createSalmonid({ depthRatio: 0.88, forkDepth: 14, jawLength: 68 }),
-    bodyColors: [
-      '#27434F',
-      '#557783',
-      '#B4C5CA',
-      '#DCE3E5',
-      '#EBEFEF',
-      '#FFFFFF',
-    ],
-    finColor: '#778E96',
-    ventralFinColor: '#BCC3C6',
-    ...SPOTTED_FINS,
-    markings: [
-      createPatch({
-        color: '#E6B4BC',
-        x: [120, 630],
-        level: [-0.1, 0.22],
-        blurRadius: 8,
-      }),
-      createPatch({
-        color: '#E39FAA',
-        x: [560, 618],
-        level: [-0.1, 0.55],
-        blurRadius: 8,
-      }),
-      createSpots({
-        color: SPOT_COLOR,
-        x: [110, 610],
-        level: [-0.95, -0.25],
-        count: 160,
-        radius: 2,
-      }),
-    ],
-  },
-  'atlantic-salmon': {
-    anatomy: {
-      ...createSalmonid({ depthRatio: 0.9, forkDepth: 38, jawLength: 56 }),
-      scaleSize: 11,
-    },
-    bodyColors: [
-      '#213A55',
-      '#4A6C8C',
-      '#A9BDCE',
-      '#D8E0E7',
-      '#EAEEF1',
-      '#FFFFFF',
-    ],
-    finColor: '#556A7E',
-    ventralFinColor: '#8595A3',
-    markings: [
-      createSpots({
-        color: '#18232E',
-        x: [220, 550],
-        level: [-0.75, -0.1],
-        count: 48,
-        radius: 3,
-      }),
-      createSpots({
-        color: '#18232E',
-        x: [572, 606],
-        level: [-0.3, 0.2],
-        count: 3,
-        radius: 3.8,
       }),
     ],
   },

@@ -17,13 +17,17 @@ const SILHOUETTE_PATHS = {
     'M4,-228Q22,-232 64,-206L98,-240Q100,-254 112,-252Q122,-244 110,-231Q92,-196 72,-180Q62,-176 8,-198Z',
   lineArm: 'M24,-168L78,-150Q92,-152 92,-142Q88,-132 76,-137L24,-143Z',
   pack: 'M-26,-214Q-52,-214 -56,-190L-58,-160Q-56,-148 -30,-148Z',
-  rod: 'M88,-208Q170,-372 290,-452Q174,-368 93,-205Z',
+  rod: 'M88,-208Q160,-410 269,-501L271,-499Q163,-409 92,-206Z',
 };
 
 function drawSilhouette(color: string): string {
   const net =
     strokePath(`M0,0V30${createEllipsePath([0, 62], 17, 32)}`, color, 5) +
-    fillPath(createEllipsePath([0, 62], 17, 32), color, 0.45);
+    strokePath(
+      'M-8,35V89M0,30V94M8,35V89M-13,44H13M-16,56H16M-16,68H16M-13,80H13',
+      color,
+      1.6
+    );
   return (
     Object.values(SILHOUETTE_PATHS)
       .map((path) => fillPath(path, color))
@@ -33,18 +37,18 @@ function drawSilhouette(color: string): string {
   );
 }
 
-/** The origin is at the waterline, and the rod tip is at (290, -452). */
+/** The origin is at the waterline, and the rod tip is at (270, -500). */
 export function drawAngler(): string {
   return [
     strokePath(
-      'M290,-452C400,-470 520,-462 640,-484C740,-502 744,-566 650,-570C480,-576 330,-528 150,-546',
+      'M270,-500C350,-556 510,-520 630,-538C744,-556 748,-626 640,-630C480,-636 330,-584 150,-600',
       PALETTE.sun,
-      4
+      3.4
     ),
-    strokePath('M150,-546C70,-554 10,-574 -70,-566', PALETTE.sun, 2, 0.8),
-    drawCircle([-72, -566], 5, PALETTE.orange),
+    strokePath('M150,-600C70,-607 0,-630 -100,-612', PALETTE.sun, 2, 0.8),
+    drawCircle([-102, -612], 5, PALETTE.orange),
     strokePath(
-      'M142,-294L88,-144C76,-70 96,-4 140,6S220,4 190,-2',
+      'M126,-294L88,-144C76,-70 96,-4 140,6S220,4 190,-2',
       PALETTE.sun,
       2,
       0.8

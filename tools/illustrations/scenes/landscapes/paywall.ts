@@ -1,6 +1,6 @@
 import { drawGlow, fillGradient } from '../effects';
+import { BROWN_TROUT } from '../fish/brownTrout';
 import { drawBentFish } from '../fish/drawFish';
-import { BROWN_TROUT } from '../fish/troutSpecies';
 import { PALETTE } from '../palette';
 import { drawMayfly } from '../parts/mayfly';
 import { drawGrass, drawPineRow } from '../parts/plants';
@@ -15,6 +15,7 @@ import {
 import {
   createRectanglePath,
   drawSeries,
+  fillPath,
   positionDrawing,
   strokePath,
 } from '../svg';
@@ -31,7 +32,7 @@ export function drawPaywall(): string {
       [0.75, '#B99585'],
       [1, '#F8B672']
     ),
-    drawSun([SUN_X, 160], 84),
+    drawSun([SUN_X - 10, 164], 78),
     drawStreakCloud([560, 110], 0.9, 0.3),
     drawMountains(
       [
@@ -57,6 +58,10 @@ export function drawPaywall(): string {
     ),
     drawPineRow([0, 214], [400, 214], 28, 96, '#123F5C'),
     drawPineRow([1170, 214], [1000, 214], 12, 104, '#123F5C'),
+    fillPath(
+      'M0,198Q240,202 440,216L0,221ZM1170,198Q1040,202 960,216L1170,221Z',
+      '#123F5C'
+    ),
     drawRipples([0, 220, 1170, 30], 24, PALETTE.sun, 90),
     fillGradient(
       `${SURFACE}V660H0Z`,
@@ -81,8 +86,8 @@ export function drawPaywall(): string {
       drawStone([ratio * 1170, 656], 40 + Math.sin(index * 2.3) * 14, '#0B3553')
     ),
     drawRiseRings([SUN_X, 236], 110, PALETTE.paper, 3),
-    positionDrawing(drawBentFish(BROWN_TROUT, -1000), [520, 454], 0.94, -17),
-    drawBubbles([830, 290, 70, 90], 8),
+    positionDrawing(drawBentFish(BROWN_TROUT, -1000), [540, 444], 0.94, -19),
+    drawBubbles([850, 286, 110, 130], 7),
     positionDrawing(drawMayfly(), [SUN_X - 10, 204], 0.76),
   ].join('');
 }

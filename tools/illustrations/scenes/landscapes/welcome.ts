@@ -20,8 +20,12 @@ function drawBanks(): string {
   const banks = [
     drawPineRow([0, 884], [520, 882], 48, 60, '#3E6583'),
     drawPineRow([1170, 884], [830, 882], 30, 70, '#3E6583'),
-    drawPineRow([-10, 892], [200, 892], 10, 270, '#103A56'),
-    drawPineRow([1175, 892], [950, 892], 11, 250, '#103A56'),
+    fillPath(
+      'M0,868L520,874L600,885H0ZM1170,868L830,874L790,885H1170Z',
+      '#3E6583'
+    ),
+    drawPineRow([-10, 884], [200, 888], 10, 270, '#103A56'),
+    drawPineRow([1175, 884], [950, 888], 11, 250, '#103A56'),
     fillPath(
       'M0,868Q150,872 250,896H0ZM1170,866Q1000,872 900,896H1170Z',
       '#103A56'
@@ -57,7 +61,7 @@ export function drawWelcome(): string {
     ),
     drawSun([SUN_X, 796], 62),
     drawStreakCloud([470, 690], 1, 0.3),
-    drawStreakCloud([880, 650], 0.8, 0.25),
+    drawStreakCloud([880, 686], 0.8, 0.25),
     drawMountains(
       [
         [0, 720],
@@ -103,7 +107,7 @@ export function drawWelcome(): string {
     drawGlow([SUN_X, 960], [130, 200], PALETTE.sun, 0.6),
     drawBanks(),
     drawRipples([SUN_X - 56, 888, 112, 170], 26, '#FFF3D6', 140),
-    drawRipples([0, 930, 1170, 260], 44, '#E9C9A6', 110),
+    drawRipples([0, 920, 1170, 150], 26, '#E9C9A6', 110),
     drawRipples([0, 1100, 1170, 330], 40, '#4685AA', 170),
     drawRiseRings([850, 1120], 160, PALETTE.sun, 4.5),
     drawRiseRings([1000, 1016], 70, PALETTE.sun, 3),

@@ -67,14 +67,16 @@ function drawBeadheadFly(color: string): string {
 
 function drawTray(drawFly?: (color: string) => string): string {
   const slots = drawSeries(8, (_, index) => {
-    const slot = drawRectangle([-37, -25, 74, 50], 9, PALETTE.paper);
+    const slot =
+      drawRectangle([-37, -25, 74, 50], 9, '#C4B28C') +
+      drawRectangle([-33, -19, 70, 44], 8, PALETTE.cream);
     const content = drawFly
       ? positionDrawing(
           drawFly(BODY_COLORS[index % BODY_COLORS.length]),
-          [3, 1],
-          0.8
+          [5, 3],
+          0.78
         )
-      : strokePath('M-20,0H20', '#CDB98F', 3);
+      : '';
     return positionDrawing(slot + content, [
       55 + (index % 2) * 80,
       -84 + Math.floor(index / 2) * 56,
@@ -83,7 +85,7 @@ function drawTray(drawFly?: (color: string) => string): string {
   return [
     drawRectangle([0, -120, 190, 256], 24, PALETTE.navy),
     drawRectangle([0, -128, 190, 256], 24, PALETTE.blue),
-    drawRectangle([11, -117, 168, 234], 15, PALETTE.sand),
+    drawRectangle([11, -117, 168, 234], 15, PALETTE.navy),
     slots,
   ].join('');
 }

@@ -4,7 +4,7 @@ import {
   type Point,
 } from '../../shared/geometry';
 import { createRandom } from '../../shared/random';
-import { dashStrokes, fillGradient } from '../effects';
+import { fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import {
   createEllipsePath,
@@ -18,7 +18,7 @@ import {
 } from '../svg';
 
 const RIVER =
-  'M-20,196C60,214 120,200 170,170S260,140 320,164S420,150 460,100S560,44 620,58';
+  'M-20,168C40,196 80,170 130,154C180,138 230,120 290,144S400,160 428,112S520,40 560,58S600,62 620,48V72C590,92 570,84 546,76C500,62 474,98 452,136C420,196 350,200 290,178S200,152 164,188S50,226 -20,198Z';
 const PIN =
   'M0,0C-12,-24 -36,-42 -36,-68A36,36 0 0 1 36,-68C36,-42 12,-24 0,0Z';
 
@@ -51,10 +51,13 @@ export function drawTopographicMap(): string {
     drawContours([552, 214], 100),
     drawContours([372, -8], 78),
     drawContours([250, 270], 74),
-    strokePath('M262,-10C246,30 272,56 250,90S232,126 226,148', '#86BFD4', 7),
-    strokePath(RIVER, PALETTE.paper, 38),
-    strokePath(RIVER, PALETTE.river, 27),
-    dashStrokes(strokePath(RIVER, PALETTE.mist, 3, 0.7), 30, 46),
+    strokePath(
+      'M262,-10C246,30 272,56 250,90S232,126 226,148',
+      PALETTE.river,
+      5
+    ),
+    strokePath(RIVER, PALETTE.shallows, 6),
+    fillPath(RIVER, PALETTE.river),
   ].join('');
 }
 

@@ -127,7 +127,7 @@ export function drawSplash(height: number): string {
     const tipX = side * 150;
     const tipY =
       -height * (1 - side ** 2 * 0.5) * random.getBetween(0.75, 1.05);
-    const path = `M${baseX - 26},4Q${baseX + side * 14 - 4},${tipY * 0.6} ${tipX - 6},${tipY}a6,6 0 1 1 12,0Q${baseX + side * 14 + 4},${tipY * 0.6} ${baseX + 26},4Z`;
+    const path = `M${baseX - 26},4Q${baseX + side * 14 - 12},${tipY * 0.6} ${tipX},${tipY}Q${baseX + side * 14 + 12},${tipY * 0.6} ${baseX + 26},4Z`;
     return fillGradient(
       path,
       [0, PALETTE.river],

@@ -1,6 +1,6 @@
 import type { Point } from '../../shared/geometry';
+import { BROWN_TROUT } from '../fish/brownTrout';
 import { drawBentFish } from '../fish/drawFish';
-import { BROWN_TROUT } from '../fish/troutSpecies';
 import { PALETTE } from '../palette';
 import { drawMayfly, drawNymph } from '../parts/mayfly';
 import {
@@ -36,7 +36,7 @@ function drawTrout(
 
 function drawNoRise(): string {
   const current = strokePath(
-    'M60,272q40,-10 80,0t80,0M350,290q40,-10 80,0t80,0',
+    'M60,280q40,-10 80,0t80,0M350,296q40,-10 80,0t80,0',
     PALETTE.white,
     4,
     0.25
@@ -48,15 +48,15 @@ function drawNoRise(): string {
 }
 
 function drawSubsurfaceRise(): string {
-  const surface = `M0,${SURFACE_Y}H40C150,214 190,172 290,172S430,214 540,${SURFACE_Y}H600`;
+  const surface = `M0,${SURFACE_Y}H40C150,238 190,190 290,190S430,238 540,${SURFACE_Y}H600`;
   return [
     drawRiverSection(
       surface,
-      drawTrout([280, 208], 17, 620) +
-        positionDrawing(drawNymph(), [496, 322], 0.44, -62)
+      drawTrout([284, 244], 13, 760) +
+        positionDrawing(drawNymph(), [516, 340], 0.48, -62)
     ),
     strokePath(
-      'M386,166Q424,186 470,190M430,160Q456,172 486,174M192,166Q160,180 134,184',
+      'M380,186Q424,210 476,214M420,178Q450,192 486,194M206,184Q180,196 156,202',
       PALETTE.river,
       6,
       0.9
@@ -70,10 +70,10 @@ function drawSippingRise(): string {
     drawRiverSection(FLAT_SURFACE, ''),
     fillPath(createEllipsePath(center, 186, 38), '#6FB3CD'),
     drawRiseRings(center, 170, PALETTE.white, 8),
-    drawTrout([262, 318], -30, -760),
-    strokePath('M339,210A51,10 0 0 0 441,210', PALETTE.white, 7),
-    drawBubble([300, 196], 11),
-    positionDrawing(drawMayfly(), [462, 186], 0.42),
+    drawTrout([252, 329], -24, -700),
+    strokePath('M339,234A51,10 0 0 0 441,234', PALETTE.white, 5),
+    drawBubble([300, 220], 11),
+    positionDrawing(drawMayfly(), [462, 210], 0.42),
   ].join('');
 }
 
@@ -82,26 +82,22 @@ function drawSplashyRise(): string {
   return [
     drawRiverSection(
       CHOPPY_SURFACE,
-      positionDrawing(drawSplash(112), center, 1.25) +
-        drawTrout([306, 238], -56, 640)
+      positionDrawing(drawSplash(124), center, 1.2) +
+        drawTrout([306, 254], -56, 640)
     ),
-    positionDrawing(drawSpray(226, 30), center),
-    positionDrawing(drawSplash(44), [320, 216], 0.85),
-    drawBubbles([340, 236, 90, 90], 12),
-    drawBubbles([180, 236, 60, 80], 7),
+    positionDrawing(drawSpray(212, 28), center),
+    positionDrawing(drawSplash(44), [320, 240], 0.85),
+    drawBubbles([356, 260, 90, 90], 12),
+    drawBubbles([180, 260, 60, 80], 7),
   ].join('');
 }
 
 function drawLeapingRise(): string {
   return [
     drawRiverSection(FLAT_SURFACE, ''),
-    positionDrawing(
-      drawSplash(80) + drawSpray(190, 14),
-      [112, SURFACE_Y],
-      0.62
-    ),
-    drawBubbles([60, 230, 90, 110], 14),
-    drawTrout([342, 84], -6, 460),
+    positionDrawing(drawSplash(80) + drawSpray(190, 14), [104, SURFACE_Y], 0.6),
+    drawBubbles([60, 254, 90, 110], 14),
+    drawTrout([346, 98], -9, 520),
   ].join('');
 }
 

@@ -6,7 +6,7 @@ import { drawGrass, drawPineRow } from '../parts/plants';
 import { drawStone } from '../parts/water';
 import { createRectanglePath, drawSeries, fillPath, strokePath } from '../svg';
 
-export const SURFACE_Y = 210;
+export const SURFACE_Y = 234;
 
 function drawRiverbed(): string {
   const random = createRandom('riverbed');
@@ -40,15 +40,15 @@ export function drawRiverSection(surfacePath: string, subject: string): string {
       [0.8, '#FBF5E6']
     ),
     fillPath(
-      'M0,150Q60,116 130,150T290,186Q400,180 470,150T600,140V260H0Z',
+      'M0,180Q60,146 130,180T290,216Q400,210 470,180T600,170V260H0Z',
       '#D8E6E6'
     ),
-    drawPineRow([0, 218], [130, 218], 8, 96, '#B5CFCE'),
-    drawPineRow([600, 218], [500, 218], 6, 80, '#B5CFCE'),
+    drawPineRow([0, 242], [130, 242], 8, 96, '#B5CFCE'),
+    drawPineRow([600, 242], [500, 242], 6, 80, '#B5CFCE'),
     fillGradient(water, [0, '#7CBDD4'], [0.45, '#3F88AE'], [1, '#154C74']),
     drawSeries(4, (ratio) =>
       fillGradient(
-        `M${110 + ratio * 430},222h34l-50,220h-76Z`,
+        `M${110 + ratio * 430},244h34l-50,220h-76Z`,
         [0, PALETTE.white, 0],
         [0.15, PALETTE.white, 0.1],
         [1, PALETTE.white, 0]

@@ -1,12 +1,10 @@
-import { offsetPoint } from '../../shared/geometry';
-import { addShadow, clipDrawing, dashStrokes, fillGradient } from '../effects';
+import { addShadow, clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
-import { drawPin, drawTopographicMap } from '../parts/map';
 import { drawMayfly } from '../parts/mayfly';
+import { drawGrass } from '../parts/plants';
 import { drawBubbles, drawRipples } from '../parts/water';
 import {
   createEllipsePath,
-  createPolylinePath,
   drawCircle,
   drawRectangle,
   drawSeries,
@@ -14,19 +12,13 @@ import {
   positionDrawing,
   strokePath,
 } from '../svg';
-import {
-  drawMeadowBackground,
-  drawStoneBed,
-  drawTableBackground,
-} from './backgrounds';
+import { drawMeadowBackground, drawStoneBed } from './backgrounds';
 import { drawVignette } from './vignette';
-
-const FOLDED_MAP =
-  'M110,120L205,96L300,120L395,96L490,120V356L395,332L300,356L205,332L110,356Z';
 
 export function drawEmptySearch(): string {
   const lens = createEllipsePath([276, 204], 108);
-  const stones = drawStoneBed(240, 5);
+  const stones =
+    drawRectangle([0, 244, 600, 206], 0, '#4F7488') + drawStoneBed(240, 5);
   return [
     drawVignette('water', [
       drawRipples([80, 70, 440, 130], 16, PALETTE.white, 90),
@@ -40,33 +32,14 @@ export function drawEmptySearch(): string {
         fillPath(lens, PALETTE.mist)
     ),
     clipDrawing(lens, [
-      positionDrawing(stones, [-230, -196], 1.85),
+      fillGradient(lens, [0, PALETTE.shallows], [0.7, PALETTE.river]),
+      drawGrass([236, 240], 90, PALETTE.pine, 0.15),
+      positionDrawing(stones, [-170, -150], 1.6),
       drawBubbles([270, 130, 70, 66], 5),
     ]),
     strokePath(lens, PALETTE.navy, 18),
     strokePath(createEllipsePath([276, 204], 99), PALETTE.river, 3),
     strokePath('M196,184A82,82 0 0 1 250,126', PALETTE.white, 9),
-  ].join('');
-}
-
-export function drawEmptyMap(): string {
-  return [
-    drawTableBackground(),
-    addShadow(strokePath(FOLDED_MAP, PALETTE.white, 16)),
-    clipDrawing(FOLDED_MAP, [
-      positionDrawing(drawTopographicMap(), [-30, 94], 1.1),
-      fillPath('M205,90h95v270h-95ZM395,90h95v270h-95Z', PALETTE.navy, 0.1),
-    ]),
-    dashStrokes(
-      strokePath(
-        'M146,236C170,170 220,250 260,220S300,220 338,256',
-        PALETTE.rust,
-        4
-      ),
-      2,
-      11
-    ),
-    drawPin([348, 270], 1.15),
   ].join('');
 }
 
@@ -107,54 +80,5 @@ export function drawCamera(): string {
     drawMeadowBackground() +
     positionDrawing(addShadow(camera), [290, 280], 0.96) +
     positionDrawing(drawMayfly(), [368, 160], 0.8)
-  );
-}
-
-export function drawLocation(): string {
-  const compass = [
-    strokePath(createEllipsePath([0, -142], 22), PALETTE.wood, 8),
-    drawRectangle([-16, -132, 32, 24], 5, PALETTE.gold),
-    fillGradient(
-      createEllipsePath([0, 0], 118),
-      [0, '#F3CB7C'],
-      [1, PALETTE.wood]
-    ),
-    drawCircle([0, 0], 105, PALETTE.navy),
-    drawCircle([0, 0], 94, PALETTE.paper),
-    drawSeries(36, (_, index) =>
-      strokePath(
-        createPolylinePath([
-          offsetPoint([0, 0], index * 10, 87),
-          offsetPoint([0, 0], index * 10, index % 9 === 0 ? 72 : 81),
-        ]),
-        PALETTE.navy,
-        index % 9 === 0 ? 4 : 1.6
-      )
-    ),
-    drawSeries(8, (_, index) =>
-      positionDrawing(
-        fillPath('M0,-64L11,-11L0,0L-11,-11Z', PALETTE.sand),
-        [0, 0],
-        index % 2 === 0 ? 1 : 0.7,
-        index * 45
-      )
-    ),
-    positionDrawing(
-      fillPath('M0,-78L16,0H-16Z', PALETTE.orange) +
-        fillPath('M0,78L16,0H-16Z', PALETTE.blue) +
-        fillPath('M0,-78L16,0L0,78Z', PALETTE.ink, 0.22),
-      [0, 0],
-      1,
-      72
-    ),
-    drawCircle([0, 0], 10, PALETTE.paper),
-    drawCircle([0, 0], 5, PALETTE.wood),
-  ].join('');
-  return (
-    drawVignette('meadow', [
-      positionDrawing(drawTopographicMap(), [-400, 10], 1.8),
-    ]) +
-    positionDrawing(addShadow(compass), [222, 246], 1, -14) +
-    drawPin([432, 190], 1.2)
   );
 }

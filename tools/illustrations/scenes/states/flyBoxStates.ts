@@ -60,15 +60,16 @@ function drawPadlock(): string {
 export function drawEmptyFlyBox(): string {
   return (
     drawTableBackground() +
-    positionDrawing(drawOpenFlyBox({ isFull: false }), [298, 220], 1, -5)
+    positionDrawing(drawOpenFlyBox({ isFull: false }), [296, 202], 0.94, -5) +
+    positionDrawing(drawDryFly(PALETTE.rust), [372, 370], 1.15, -10)
   );
 }
 
 export function drawKit(): string {
   return (
     drawTableBackground() +
-    positionDrawing(drawOpenFlyBox({ isFull: true }), [288, 204], 1, -5) +
-    positionDrawing(drawCodeCard(), [362, 296], 1, 8)
+    positionDrawing(drawOpenFlyBox({ isFull: true }), [292, 208], 0.95, -5) +
+    positionDrawing(drawCodeCard(), [318, 304], 0.88, 6)
   );
 }
 

@@ -1,6 +1,6 @@
 import { addShadow, clipDrawing, dashStrokes } from '../effects';
+import { BROWN_TROUT } from '../fish/brownTrout';
 import { drawBentFish } from '../fish/drawFish';
-import { BROWN_TROUT } from '../fish/troutSpecies';
 import { PALETTE } from '../palette';
 import { drawMayfly } from '../parts/mayfly';
 import { drawPineRow } from '../parts/plants';
@@ -38,7 +38,7 @@ function drawPencil(): string {
 
 function drawPoolBackground(): string {
   return drawVignette('water', [
-    drawCloud([452, 116], 0.8),
+    drawCloud([356, 72], 0.6),
     drawPineRow([40, 312], [170, 312], 7, 110, '#9CC1C8'),
     drawPineRow([560, 312], [450, 312], 6, 110, '#9CC1C8'),
     drawHill(
@@ -74,8 +74,8 @@ export function drawEmptyHatchLog(): string {
   return (
     drawMeadowBackground() +
     positionDrawing(addShadow(notebook), [296, 254], 0.96, -6) +
-    positionDrawing(drawPencil(), [190, 290], 0.85, 36) +
-    positionDrawing(addShadow(drawMayfly()), [380, 222], 1.1, -6)
+    positionDrawing(drawPencil(), [228, 310], 0.75, 58) +
+    positionDrawing(addShadow(drawMayfly()), [364, 226], 1.1, -6)
   );
 }
 
@@ -110,7 +110,7 @@ export function drawEmptyCatchLog(): string {
   return (
     drawPoolBackground() +
     drawRiseRings([272, 370], 120, PALETTE.white, 3) +
-    positionDrawing(net, [300, 164], 0.98, -14)
+    positionDrawing(net, [290, 174], 0.94, -14)
   );
 }
 

@@ -1,12 +1,11 @@
 import { createOutlinePath, type Point } from '../../shared/geometry';
-import { addShadow, clipDrawing, fillGradient } from '../effects';
+import { addShadow, blurDrawing, clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import {
   createEllipsePath,
   drawCircle,
   fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 
 const OUTLINE = createOutlinePath([
@@ -24,7 +23,7 @@ const TONES = {
   water: ['#DCECF2', '#B9D9E5'],
   sand: ['#F5EBD5', '#E9D8B4'],
   meadow: ['#E6EEDA', '#C9DCBA'],
-  dusk: ['#BFDCE9', '#FFDDAE'],
+  dusk: ['#B4DCF0', '#FFF0D2'],
 } as const;
 
 /** Draws the rounded background of a state picture, with `layers` clipped to it. */
@@ -34,7 +33,7 @@ export function drawVignette(
 ): string {
   const [topColor, bottomColor] = TONES[tone];
   return (
-    strokePath(OUTLINE, topColor, 24, 0.28) +
+    blurDrawing(fillPath(OUTLINE, bottomColor, 0.4), 6) +
     fillGradient(OUTLINE, [0, topColor], [0.65, bottomColor]) +
     clipDrawing(OUTLINE, layers)
   );
