@@ -23,9 +23,9 @@ function getLeader({ leaders }: PresentationGuide, hookSize: number): string {
   return hookSize <= MAX_MEDIUM_HOOK_SIZE ? leaders.medium : leaders.small;
 }
 
-/** Divides `hookSize` by 3 and rounds toward the stronger tippet. */
+/** The X rating is `hookSize` divided by 3, limited to `guide.maxTippetRating`. */
 function getTippet(guide: PresentationGuide, hookSize: number): string {
-  const rating = Math.floor(hookSize / HOOK_SIZE_PER_TIPPET_RATING);
+  const rating = Math.round(hookSize / HOOK_SIZE_PER_TIPPET_RATING);
   return `${Math.min(rating, guide.maxTippetRating)}X`;
 }
 

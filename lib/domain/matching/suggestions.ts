@@ -48,6 +48,7 @@ export function getNoTakeSuggestions(
   const [presentation] = advice.presentations;
   const rankedFlies = rankFlies(inventory, advice, query);
   const firstFly = rankedFlies[0].fly;
+  const usedFlies = [firstFly];
 
   function listCandidates(step: FlyStep): MatchedFly[] {
     switch (step.kind) {
@@ -56,28 +57,30 @@ export function getNoTakeSuggestions(
           ({ fly }) => fly.hookSize > firstFly.hookSize
         );
       case 'other_pattern':
-        return rankedFlies.filter(({ fly }) => !isSamePattern(fly, firstFly));
-      case 'other_presentation':
-        return rankFlies(
-          inventory,
-          changePresentation(advice, step.presentation),
-          query
-        ).filter(({ fly }) => !fly.presentationTypes.includes(presentation));
+        return rankedFlies.filter(
+          ({ fly }) => !usedFlies.some((usedFly) => isSamePattern(fly, usedFly))
+        );
+      case 'other_presentation': {
+        const stepAdvice = changePresentation(advice, step.presentation);
+        const hookSize = query.hookSize ?? firstFly.hookSize;
+        return rankFlies(inventory, stepAdvice, { ...query, hookSize }).filter(
+          ({ fly }) => !fly.presentationTypes.includes(presentation)
+        );
+      }
     }
   }
 
   const suggestions: Suggestion[] = [];
-  const usedFlyIds = new Set([firstFly.id]);
   for (const step of getPresentationGuide(catalog, presentation).noTakeSteps) {
     if (step.kind === 'tutorial') {
       suggestions.push(step);
       continue;
     }
     const match = listCandidates(step).find(
-      ({ fly }) => !usedFlyIds.has(fly.id)
+      ({ fly }) => !usedFlies.includes(fly)
     );
     if (match) {
-      usedFlyIds.add(match.fly.id);
+      usedFlies.push(match.fly);
       suggestions.push({
         kind: 'fly',
         title: step.title,
