@@ -1,0 +1,18 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Returns the Metro configuration for the Expo project at `projectRoot`. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  config.resolver.assetExts.push('tflite');
+
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};
