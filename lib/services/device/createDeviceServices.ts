@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { createMediaStore } from '@/lib/api/media';
+
+import { systemClock } from '../clock';
+import type { FirebaseConnection } from '../firebase';
+import type { Services } from '../services';
+import { deviceCamera } from './deviceCamera';
+import { deviceConnectivity } from './deviceConnectivity';
+import { DeviceDateTimePicker } from './DeviceDateTimePicker';
+import { deviceFileStore } from './deviceFileStore';
+import { deviceGallery } from './deviceGallery';
+import { deviceImageEditor } from './deviceImageEditor';
+import { deviceLocation } from './deviceLocation';
+import { deviceModelRuntime } from './deviceModelRuntime';
+import { deviceSharing } from './deviceSharing';
+import { getBundledModelUri } from './getBundledModelUri';
+
+export function createDeviceServices(firebase: FirebaseConnection): Services {
+  return {
+    camera: deviceCamera,
+    clock: systemClock,
+    connectivity: deviceConnectivity,
+    DateTimePicker: DeviceDateTimePicker,
+    files: deviceFileStore,
+    firebase,
+    gallery: deviceGallery,
+    getBundledModelUri,
+    imageEditor: deviceImageEditor,
+    location: deviceLocation,
+    mediaStore: createMediaStore(firebase.functions),
+    modelRuntime: deviceModelRuntime,
+    sharing: deviceSharing,
+    storage: AsyncStorage,
+  };
+}

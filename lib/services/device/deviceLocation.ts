@@ -1,0 +1,29 @@
+import {
+  Accuracy,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from 'expo-location';
+
+import type { LocationProvider } from '../location';
+
+export const deviceLocation: LocationProvider = {
+  hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
+
+  requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
+
+  async watchPosition(listener) {
+    const subscription = await watchPositionAsync(
+      // With no minimum distance, a stationary phone still reports improving accuracy.
+      { accuracy: Accuracy.High, distanceInterval: 0 },
+      ({ coords, timestamp }) =>
+        listener({
+          lat: coords.latitude,
+          lon: coords.longitude,
+          accuracyM: coords.accuracy,
+          fixedAt: timestamp,
+        })
+    );
+    return () => subscription.remove();
+  },
+};

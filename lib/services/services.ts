@@ -1,0 +1,32 @@
+import type { Camera } from './camera';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DateTimePicker } from './dateTimePicker';
+import type { FileStore } from './fileStore';
+import type { FirebaseConnection } from './firebase';
+import type { Gallery } from './gallery';
+import type { ImageEditor } from './imageEditor';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LocationProvider } from './location';
+import type { MediaStore } from './mediaStore';
+import type { ModelRuntime } from './modelRuntime';
+import type { Sharing } from './sharing';
+
+/** Every boundary of the app. An entry point supplies the implementations. */
+export interface Services {
+  camera: Camera;
+  clock: Clock;
+  connectivity: Connectivity;
+  DateTimePicker: DateTimePicker;
+  files: FileStore;
+  firebase: FirebaseConnection;
+  gallery: Gallery;
+  /** Resolves to the URI from which `modelRuntime` loads the bundled model. */
+  getBundledModelUri(): Promise<string>;
+  imageEditor: ImageEditor;
+  location: LocationProvider;
+  mediaStore: MediaStore;
+  modelRuntime: ModelRuntime;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+}
