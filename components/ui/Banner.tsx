@@ -1,0 +1,34 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TextButton, type Action } from './TextButton';
+import { TONE_FILL_CLASSES, type Tone } from './tones';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: Action;
+}
+
+export function Banner({ icon, title, message, tone = 'primary', action }: Props): ReactElement {
+  return (
+    <View
+      aria-live="polite"
+      className={clsx('flex-row items-center gap-3 rounded-button px-4', TONE_FILL_CLASSES[tone])}
+    >
+      <Icon name={icon} color={tone} />
+      <View className="flex-1 gap-0.5 py-3">
+        <Text variant="label" color={tone}>
+          {title}
+        </Text>
+        {message !== undefined && <Text variant="detail">{message}</Text>}
+      </View>
+      {action && <TextButton {...action} color={tone} />}
+    </View>
+  );
+}
