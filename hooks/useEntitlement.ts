@@ -51,3 +51,8 @@ export function useCountIdentification(): (
     [stores]
   );
 }
+
+/** Returns the time that the entitlement is computed for. */
+export function useTrustedNow(): number {
+  return useStore(useStores().usage, (usage) => usage.trustedNow);
+}

@@ -39,7 +39,7 @@ export const FEATURE_DESCRIPTIONS: Record<PaidFeature, FeatureDescription> = {
     headline: 'Remember every hatch',
     title: 'Your own Hatch Log',
     summary: 'Save a hatch. Re-match when the rise changes.',
-    picture: INSECT_THUMBNAILS['caddis-adult'],
+    picture: SCENE_ILLUSTRATIONS['empty-hatch-log'],
     unlockLabel: 'Unlock the Hatch Log',
   },
   catchFilters: {
@@ -67,7 +67,7 @@ export const FEATURE_DESCRIPTIONS: Record<PaidFeature, FeatureDescription> = {
     headline: 'Learn every knot and rig',
     title: 'Every tutorial',
     summary: 'Animated knots, rigs and seasonal tips.',
-    picture: FLY_ILLUSTRATIONS['partridge-and-orange-orange'],
+    picture: SCENE_ILLUSTRATIONS['tile-learn'],
     unlockLabel: 'Unlock all tutorials',
   },
 };

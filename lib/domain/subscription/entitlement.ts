@@ -17,6 +17,10 @@ export interface Entitlement {
   remainingIdentificationCount: number;
 }
 
+export function isPaidStatus(subStatus: UserProfile['subStatus']): boolean {
+  return subStatus === 'active' || subStatus === 'grace';
+}
+
 /**
  * A cached `subStatus` is trusted for `OFFLINE_GRACE_MS` after `subExpiresAt`.
  * A device that reaches the server receives `expired`, which ends the grace.
@@ -25,9 +29,8 @@ function hasTrustedSubscription(
   { subStatus, subExpiresAt }: UserProfile,
   now: number
 ): boolean {
-  const isCachedAsPaid = subStatus === 'active' || subStatus === 'grace';
   return (
-    isCachedAsPaid &&
+    isPaidStatus(subStatus) &&
     subExpiresAt !== null &&
     now < subExpiresAt + OFFLINE_GRACE_MS
   );
