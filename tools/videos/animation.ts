@@ -1,5 +1,3 @@
-import { createSvg } from '../illustrations/shared/output';
-
 export const FRAME_SIZE = 720;
 export const BACKGROUND_COLOR = '#F6EFE0';
 
@@ -15,16 +13,6 @@ export interface Camera {
   x: number;
   y: number;
   zoom: number;
-}
-
-export function createFrame({ x, y, zoom }: Camera, content: string): string {
-  const center = FRAME_SIZE / 2;
-  return createSvg(
-    FRAME_SIZE,
-    FRAME_SIZE,
-    `<rect width="100%" height="100%" fill="${BACKGROUND_COLOR}"/>
-    <g transform="translate(${center} ${center}) scale(${zoom}) translate(${-x} ${-y})">${content}</g>`
-  );
 }
 
 /** Rises smoothly from 0 at `start` to 1 at `end`, and is constant outside. */

@@ -21,3 +21,12 @@ export const tutorialSchema = z.object({
   free: z.boolean(),
 });
 export type Tutorial = z.infer<typeof tutorialSchema>;
+
+type TutorialMedia =
+  | { kind: 'bundled'; videoId: string }
+  | { kind: 'asset'; sha256: string };
+
+export function parseMediaUrl(mediaUrl: string): TutorialMedia {
+  const [scheme, key] = mediaUrl.split(':');
+  return scheme === 'asset' ? { kind: 'asset', sha256: key } : { kind: 'bundled', videoId: key };
+}

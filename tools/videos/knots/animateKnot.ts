@@ -1,4 +1,5 @@
-import { type Animation, createFrame } from '../animation';
+import type { Animation } from '../animation';
+import { createFrame } from '../createFrame';
 import { type Crossing, findCrossings } from './crossings';
 import {
   createPolyline,

@@ -1,10 +1,10 @@
 import {
   type Animation,
   BACKGROUND_COLOR,
-  createFrame,
   easeBetween,
   FRAME_SIZE,
 } from '../animation';
+import { createFrame } from '../createFrame';
 
 /** Draws one step in frame coordinates. `progress` runs from 0 to 1. */
 export type Scene = (progress: number) => string;
