@@ -4,9 +4,9 @@ import { createRandom } from '../shared/random';
 import { drawHook } from './parts/hook';
 import type { Recipe } from './types';
 
-export const FRAME_WIDTH = 720;
+const FRAME_WIDTH = 720;
 const FRAME_HEIGHT = 540;
-const FRAME_MARGIN = 30;
+const FRAME_MARGIN = 24;
 
 interface Extent {
   center: number;

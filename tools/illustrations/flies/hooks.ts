@@ -6,9 +6,10 @@ const DRY: Hook = {
     [400, 0],
   ],
   bend: [
-    [-128, 0],
-    [-128, 166],
-    [0, 164],
+    [-72, 0],
+    [-118, 88],
+    [-62, 170],
+    [22, 166],
   ],
   spearAngle: -2,
   eyeAngle: 14,
@@ -59,7 +60,7 @@ export const HOOKS = {
       [370, 0],
     ],
     eyeAngle: 58,
-    eyeDistance: 72,
+    eyeDistance: 86,
     wireWidth: 13,
   },
   egg: {

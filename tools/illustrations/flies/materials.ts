@@ -7,7 +7,7 @@ export const COLORS = {
   blue: '#2B8FD9',
   brown: '#70462A',
   copper: '#D9803F',
-  cream: '#EBDBAA',
+  cream: '#E8D39A',
   dun: '#7E848B',
   ginger: '#C99652',
   gold: '#E5B534',
@@ -26,8 +26,8 @@ export const COLORS = {
 };
 
 export const PEACOCK = {
-  color: '#1F4A30',
-  flecks: ['#15301F', '#2F8A58', '#1C6B62', '#7E8A2C', '#3D3018'],
+  color: '#24452A',
+  flecks: ['#182C1B', '#35773F', '#1F5C4E', '#73782A', '#4A3A1A'],
 };
 export const HARES_MASK = {
   color: '#A88756',
@@ -57,7 +57,7 @@ export function createRoosterFiber(color: string, barColor?: string): Material {
 export function createHenFiber(color: string, barColor?: string): Material {
   return {
     colors: createShades(color),
-    width: 6,
+    width: 5.4,
     tipRatio: 0.15,
     crimp: 1.5,
     barColor,
@@ -87,7 +87,7 @@ export const MATERIALS = {
   dunHackle: createRoosterFiber(COLORS.dun),
   blackHackle: createRoosterFiber(COLORS.black),
   gingerHackle: createRoosterFiber(COLORS.ginger),
-  grizzlyHackle: createRoosterFiber('#D9D6CC', '#2E2C2B'),
+  grizzlyHackle: createRoosterFiber('#C9C6BD', '#2E2C2B'),
   coqDeLeon: createRoosterFiber('#B48A55', '#3E2B1B'),
   partridge: createHenFiber('#BBA888', '#54412E'),
   pheasantTail: { ...createHenFiber('#9A5529', '#5A3019'), width: 8.5 },
@@ -97,13 +97,13 @@ export const MATERIALS = {
   amberYarn: createYarn(COLORS.amber),
   whiteYarn: {
     ...createYarn(COLORS.white),
-    colors: ['#FFFFFF', '#FFFFFF', '#EDF1F5', '#D2DAE2'],
+    colors: ['#FFFFFF', '#FFFFFF', '#FFFFFF', '#E4EAF0', '#B9C4D0'],
   },
   flash: {
     colors: PEARL.flecks,
     width: 3.4,
     tipRatio: 1,
     crimp: 5,
-    barColor: '#5FB5B0',
+    barColor: '#8CB9BC',
   },
 } satisfies Record<string, Material>;

@@ -15,13 +15,13 @@ export interface Hook {
   wireWidth: number;
 }
 
-export interface DrawingContext {
+interface DrawingContext {
   hook: Hook;
   random: Random;
 }
 
 /** SVG markup for the far side of the hook and for its near side. */
-export interface Layers {
+interface Layers {
   back?: string;
   front?: string;
 }
@@ -30,7 +30,7 @@ export type Part = (context: DrawingContext) => Layers;
 
 export interface Recipe {
   hook: Hook;
-  /** Degrees, for a fly that hangs at an angle in the water. */
+  /** Degrees by which the whole fly is tilted in the frame. */
   rotation?: number;
   /** In painting order. */
   parts: Part[];

@@ -9,7 +9,7 @@ import {
   varyColor,
 } from './shapes';
 
-const SEGMENT_COUNT = 14;
+const SEGMENT_COUNT = 16;
 
 export interface Material {
   /** Each fiber takes one of these at random. */
@@ -60,9 +60,11 @@ function getOutline(nodes: Node[], margin = 0): Point[] {
 }
 
 function drawBars(nodes: Node[], color: string): string {
-  return [1, 5, 9, 12]
-    .map((index) =>
-      drawPolygon(getOutline(nodes.slice(index, index + 3)), color, 0.9)
+  return nodes
+    .map((_, index) =>
+      index % 2 === 1
+        ? drawPolygon(getOutline(nodes.slice(index, index + 2)), color, 0.85)
+        : ''
     )
     .join('');
 }
@@ -76,15 +78,19 @@ function drawBarbules(
   const drawNode = ({ center, angle }: Node): string =>
     drawSeries(4, (ratio) => {
       const root = offsetPoint(center, angle, random.getJitter(9));
-      const deviation = Math.sign(ratio - 0.5) * random.getBetween(18, 55);
+      const deviation = Math.sign(ratio - 0.5) * random.getBetween(10, 38);
       const tip = offsetPoint(
         root,
         angle + deviation,
         length * random.getBetween(0.5, 1)
       );
-      return drawPolyline([root, tip], color, 1.5, 0.55);
+      return drawPolyline([root, tip], color, 1.8, 0.4);
     });
-  return nodes.slice(2).map(drawNode).join('');
+  const stem = nodes.slice(3).map(({ center }) => center);
+  return (
+    drawPolyline(stem, color, length * 0.6, 0.16) +
+    nodes.slice(2, -1).map(drawNode).join('')
+  );
 }
 
 export function drawFiber(

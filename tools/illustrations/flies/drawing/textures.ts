@@ -1,7 +1,6 @@
 import { darkenColor, lightenColor } from '../../shared/color';
 import { offsetPoint } from '../../shared/geometry';
-import type { Random } from '../../shared/random';
-import { getAngle } from './curve';
+import { createPileTexture } from './pile';
 import {
   drawCircle,
   drawPolygon,
@@ -11,54 +10,7 @@ import {
   pickColor,
   varyColor,
 } from './shapes';
-import { drawTubeShading, getWrapPoints, type Tube } from './tube';
-
-/** Draws the surface of `tube` over its base color, `colors[0]`. */
-type Texture = (tube: Tube, colors: string[], random: Random) => string;
-
-interface PileOptions {
-  /** Fibers per 100 square units. */
-  density: number;
-  length: number;
-  width: number;
-  /** Largest deviation from the radial direction, in degrees. */
-  scatter: number;
-}
-
-function createPileTexture({
-  density,
-  length,
-  width,
-  scatter,
-}: PileOptions): Texture {
-  return (tube, colors, random) => {
-    const fiberCount = (tube.length * tube.maxRadius * 2 * density) / 100;
-    const fibers = drawSeries(fiberCount, () => {
-      const ratio = random.getBetween(0, 1);
-      const lateral = Math.sin(random.getJitter(1.4));
-      const root = tube.getPoint(ratio, lateral * 0.94);
-      const axisPoint = tube.getPoint(
-        0.5 + (ratio - 0.5) * Math.max(0, 1 - tube.maxRadius / tube.length),
-        0
-      );
-      const angle = getAngle(axisPoint, root) + random.getJitter(scatter);
-      const halfLength = (length / 2) * random.getBetween(0.4, 1);
-      const middle = offsetPoint(root, angle, halfLength);
-      const tip = offsetPoint(
-        middle,
-        angle + random.getJitter(scatter / 2),
-        halfLength
-      );
-      const color = varyColor(pickColor(colors, random), 0.2, random);
-      const litColor =
-        lateral > 0
-          ? darkenColor(color, lateral * 0.34)
-          : lightenColor(color, Math.sin(-lateral * Math.PI) * 0.12);
-      return drawPolyline([root, middle, tip], litColor, width, 0.8);
-    });
-    return drawTubeShading(tube, 0) + fibers;
-  };
-}
+import { drawTubeShading, getWrapPoints, type Texture } from './tube';
 
 const drawThread: Texture = (tube, colors, random) =>
   drawSeries(tube.length / 4, (ratio) =>
@@ -151,7 +103,7 @@ export const TEXTURES = {
   dubbing: createPileTexture({
     density: 9,
     length: 15,
-    width: 1.2,
+    width: 1.1,
     scatter: 110,
   }),
   fur: createPileTexture({ density: 8, length: 34, width: 1.5, scatter: 80 }),
@@ -162,6 +114,12 @@ export const TEXTURES = {
     scatter: 25,
   }),
   herl: createPileTexture({ density: 13, length: 19, width: 2, scatter: 16 }),
+  featherFiber: createPileTexture({
+    density: 11,
+    length: 11,
+    width: 1.6,
+    scatter: 14,
+  }),
   spunHair: createPileTexture({
     density: 7,
     length: 17,

@@ -1,4 +1,5 @@
 import { interpolateNumber, type Point } from '../../shared/geometry';
+import type { Random } from '../../shared/random';
 import { createRatios, getCurvePoint, getDistance } from './curve';
 import { drawPolygon, drawSeries } from './shapes';
 
@@ -12,6 +13,9 @@ export interface Tube {
   /** `ratio` runs along the axis; `lateral` is -1 on top and 1 underneath. */
   getPoint(ratio: number, lateral: number): Point;
 }
+
+/** Draws the surface of `tube` over its base color, `colors[0]`. */
+export type Texture = (tube: Tube, colors: string[], random: Random) => string;
 
 /** Start and end positions on a curve. */
 export type Span = [start: number, end: number];

@@ -114,7 +114,7 @@ export function createBack(
 export function createWingCase(
   options: Surface & { span: Span; thoraxRadius: number }
 ): Part {
-  const heights = [0.55, 1.25, 1.25, 0.55].map(
+  const heights = [0.4, 1.15, 1.15, 0.35].map(
     (ratio) => ratio * options.thoraxRadius
   );
   return createBack({ ...options, heights, radii: [6, 22, 22, 7] });

@@ -38,54 +38,60 @@ export function createHackle(options: HackleOptions): Part {
     curl = 4,
   } = options;
   return ({ hook, random }) => {
+    const pitch = (span[1] - span[0]) / turnCount;
     const drawTurn = (ratio: number, fiberCount: number): string =>
-      drawSeries(fiberCount, (_, index) => {
+      drawSeries(fiberCount, (step, index) => {
         const side = index % 2 === 0 ? 1 : -1;
-        const projection = Math.cos(random.getBetween(0, 1.15));
+        const projection = Math.cos(random.getBetween(0, 0.95));
         const position =
-          interpolateNumber(...span, ratio) + random.getJitter(0.012);
-        const lean = 90 + sweep + random.getJitter(11 / projection);
+          interpolateNumber(...span, ratio) + (0.5 - step) * pitch * 0.55;
+        const flare = (0.5 - ratio) * 20 + (step - 0.5) * 18;
+        const lean = 90 + sweep + flare + random.getJitter(5);
         const fiber = {
           root: getCurvePoint(
             hook.shank,
             position,
-            side * random.getBetween(0, 14)
+            side * random.getBetween(-4, 16)
           ),
           angle: getCurveAngle(hook.shank, position) + side * lean + 3,
-          length:
-            interpolateNumber(...lengths, ratio) *
-            projection *
-            random.getBetween(0.92, 1),
+          length: interpolateNumber(...lengths, ratio) * projection,
           curl: side * curl,
         };
         return drawFiber(fiber, material, random);
       });
     return {
       back: drawSeries(turnCount, (ratio) =>
-        drawTurn(ratio, fibersPerTurn * 0.6)
+        drawTurn(ratio, fibersPerTurn * 0.7)
       ),
       front: drawSeries(turnCount, (ratio) =>
-        drawTurn(ratio, fibersPerTurn * 0.4)
+        drawTurn(ratio, fibersPerTurn * 0.3)
       ),
     };
   };
 }
 
-/** Two sparse turns of a game bird feather, swept over the body. */
+/** A sparse game bird feather whose fibers cup the body on every side. */
 export function createSoftHackle(
   material: Material,
   position: number,
-  length: number
+  length: number,
+  fibersPerSide = 14
 ): Part {
-  return createHackle({
-    material,
-    span: [position - 0.02, position],
-    lengths: [length, length],
-    turnCount: 2,
-    fibersPerTurn: 22,
-    sweep: 24,
-    curl: 42,
-  });
+  return ({ hook, random }) => {
+    const drawHalf = (): string =>
+      drawSeries(fibersPerSide, (ratio) => {
+        const lateral = Math.cos(ratio * Math.PI + random.getJitter(0.1));
+        const fiber = {
+          root: getCurvePoint(hook.shank, position, lateral * 16),
+          angle: 180 - lateral * random.getBetween(52, 84),
+          length:
+            length * (0.62 + Math.abs(lateral) * random.getBetween(0.2, 0.38)),
+          curl: lateral * 42,
+        };
+        return drawFiber(fiber, material, random);
+      });
+    return { back: drawHalf(), front: drawHalf() };
+  };
 }
 
 /** A hackle wound horizontally around a post at `position`. */
@@ -93,7 +99,7 @@ export function createParachute(
   material: Material,
   position: number,
   length: number,
-  fibersPerSide = 62
+  fibersPerSide = 46
 ): Part {
   return ({ hook, random }) => {
     const drawHalf = (side: number): string =>
@@ -118,6 +124,6 @@ export function createParachute(
         };
         return drawFiber(fiber, material, random);
       });
-    return { back: drawHalf(-1), front: drawHalf(0.6) };
+    return { back: drawHalf(-1), front: drawHalf(0.8) };
   };
 }

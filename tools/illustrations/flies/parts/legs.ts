@@ -26,8 +26,9 @@ export function createRubberLegs({
   return ({ hook, random }) => {
     const root = getCurvePoint(hook.shank, position);
     const drawLeg = (angle: number): string => {
-      // Each leg leaves the body near the shank's direction and bends outward.
-      const bow = -Math.sin((angle * Math.PI) / 90) * 20;
+      // Each leg leaves the body steeply and bends toward the shank's axis.
+      const bow =
+        Math.sign(Math.sin((angle * Math.PI) / 90)) * random.getBetween(14, 30);
       const tip = offsetPoint(
         root,
         angle,
@@ -35,7 +36,7 @@ export function createRubberLegs({
       );
       const leg = createTube(
         [root, offsetPoint(root, angle + bow, length / 2), tip],
-        [6.5, 6]
+        [7.5, 7]
       );
       const drawBar = (ratio: number, fill: string): string => {
         const start = 0.12 + ratio * 0.76;

@@ -2,8 +2,14 @@ import { offsetPoint, type Point } from '../../shared/geometry';
 import type { Random } from '../../shared/random';
 import { createRatios, getCurvePoint } from '../drawing/curve';
 import type { Material } from '../drawing/fiber';
-import { drawPolyline, drawSeries, pickColor } from '../drawing/shapes';
-import type { Span } from '../drawing/tube';
+import {
+  drawPolygon,
+  drawPolyline,
+  drawSeries,
+  pickColor,
+  varyColor,
+} from '../drawing/shapes';
+import { createTube, getBandOutline, type Span } from '../drawing/tube';
 import type { Part } from '../types';
 
 interface LoopOptions {
@@ -75,5 +81,36 @@ export function createLoopWing(
       return drawStrand([root, ...controlPoints, root], material, random);
     });
     return { front };
+  };
+}
+
+/** A translucent shroud of yarn around the parts that precede it. */
+export function createVeil(
+  material: Material,
+  span: Span,
+  radii: number[]
+): Part {
+  return ({ hook, random }) => {
+    const tube = createTube(hook.shank, radii, span);
+    const drawSide = (opacity: number): string =>
+      drawPolygon(getBandOutline(tube), material.colors[0], opacity) +
+      drawSeries(70, (step) => {
+        const lateral = Math.cos(step * Math.PI) * 1.04;
+        const drift = random.getJitter(0.4);
+        const lengthRatio = random.getBetween(0.7, 1);
+        const points = createRatios(48).map((ratio) =>
+          tube.getPoint(
+            1 - ratio ** 2 * lengthRatio,
+            lateral + drift * ratio ** 4
+          )
+        );
+        return drawPolyline(
+          points,
+          varyColor(pickColor(material.colors, random), 0.2, random),
+          1.2,
+          opacity + 0.3
+        );
+      });
+    return { back: drawSide(0.45), front: drawSide(0.16) };
   };
 }

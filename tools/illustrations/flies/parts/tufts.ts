@@ -2,6 +2,7 @@ import { offsetPoint } from '../../shared/geometry';
 import { getCurveAngle, getCurvePoint } from '../drawing/curve';
 import { drawFiber, type Material } from '../drawing/fiber';
 import { drawSeries } from '../drawing/shapes';
+import { createHenFiber } from '../materials';
 import type { Part } from '../types';
 
 const GOLDEN_RATIO_CONJUGATE = 0.618034;
@@ -74,6 +75,15 @@ export function createTail(
       ...options,
     })(context);
   };
+}
+
+export function createSplitTails(color: string): Part {
+  return createTail({
+    material: createHenFiber(color),
+    length: 240,
+    count: 4,
+    spread: 13,
+  });
 }
 
 /** Moves all of `part` to the far side of the hook. */

@@ -35,15 +35,15 @@ interface FeatherOptions {
 }
 
 function drawBarring(vane: Tube, color: string, random: Random): string {
-  return drawSeries(vane.length / 30, (ratio) =>
+  return drawSeries(vane.length / 21, (ratio) =>
     drawSeries(vane.maxRadius, (step) => {
       const lateral = step * 1.9 - 0.95;
       const start =
         0.1 +
-        ratio * 0.78 +
+        ratio * 0.82 +
         (Math.abs(lateral) * 12 + random.getJitter(3)) / vane.length;
-      const points = [start, start + 11 / vane.length].map((value) =>
-        vane.getPoint(value, lateral)
+      const points = [start, start + random.getBetween(1, 9) / vane.length].map(
+        (value) => vane.getPoint(value, lateral)
       );
       return drawPolyline(points, color, 2.4, 0.8);
     })
@@ -133,9 +133,9 @@ export function createPost(material: Material, position: number): Part {
     material,
     position,
     angle: -90,
-    spread: 13,
-    length: 225,
-    count: 90,
-    rootWidth: 22,
+    spread: 12,
+    length: 240,
+    count: 100,
+    rootWidth: 12,
   });
 }

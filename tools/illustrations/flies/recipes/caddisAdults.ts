@@ -11,6 +11,7 @@ import type { Part, Recipe, RecipeTable } from '../types';
 function createCaddisWing(material: Material, angle: number): Part[] {
   const butts = { ...material, tipRatio: 1, tipColor: undefined };
   return [
+    createThreadHead(COLORS.brown, 0.84),
     createTuft({
       material,
       position: 0.88,
@@ -28,16 +29,16 @@ function createCaddisWing(material: Material, angle: number): Part[] {
       offset: -16,
       angle: -36,
       spread: 24,
-      length: 76,
+      length: 84,
       count: 44,
       rootWidth: 22,
     }),
     createBack({
       texture: 'thread',
       color: COLORS.brown,
-      span: [0.82, 0.91],
-      heights: [11, 11],
-      radii: [28, 28],
+      span: [0.8, 0.91],
+      heights: [8, 8],
+      radii: [28, 27],
     }),
   ];
 }
@@ -59,8 +60,8 @@ function createElkHairCaddis(
       }),
       createHackle({
         material: hackle,
-        span: [0.07, 0.78],
-        lengths: [105, 140],
+        span: [0.07, 0.72],
+        lengths: [105, 128],
         turnCount: 6,
         fibersPerTurn: 28,
         sweep: 6,
@@ -98,7 +99,7 @@ const PARTRIDGE_WING = {
   barColor: '#55402A',
   position: 0.8,
   length: 370,
-  width: 108,
+  width: 88,
 } as const;
 
 export const CADDIS_ADULTS: RecipeTable = {
@@ -122,7 +123,7 @@ export const CADDIS_ADULTS: RecipeTable = {
   'spent-partridge-caddis-olive': {
     hook: HOOKS.dry,
     parts: [
-      createFeather({ ...PARTRIDGE_WING, angle: 210 }),
+      createFeather({ ...PARTRIDGE_WING, angle: 204 }),
       createBody({
         texture: 'dubbing',
         color: COLORS.olive,

@@ -2,7 +2,7 @@ import { HOOKS } from '../hooks';
 import { COLORS, createYarn } from '../materials';
 import { createBead, createYarnBall } from '../parts/beads';
 import { createBody, createExtension, createThreadHead } from '../parts/bodies';
-import { createHackle } from '../parts/hackles';
+import { createVeil } from '../parts/loops';
 import type { Recipe, RecipeTable } from '../types';
 
 function createGloBug(color: string, yolkColor: string): Recipe {
@@ -70,20 +70,12 @@ export const EGGS_AND_WORMS: RecipeTable = {
     hook: HOOKS.egg,
     parts: [
       createYarnBall({
-        color: '#F9A81E',
-        position: 0.42,
-        radius: 68,
+        color: '#FA9A12',
+        position: 0.4,
+        radius: 70,
         offset: 0,
       }),
-      createHackle({
-        material: { ...createYarn('#FBEB9A'), width: 2, crimp: 7 },
-        span: [0.8, 0.84],
-        lengths: [275, 275],
-        turnCount: 4,
-        fibersPerTurn: 70,
-        sweep: 12,
-        curl: 112,
-      }),
+      createVeil(createYarn('#FBE262'), [-0.5, 0.9], [24, 118, 128, 70]),
       createThreadHead(COLORS.orange, 0.78),
     ],
   },

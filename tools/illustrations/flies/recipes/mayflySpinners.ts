@@ -20,8 +20,8 @@ function createSpentWings(
     material,
     position,
     length,
-    spread: 16,
-    count: 75,
+    spread: 20,
+    count: 90,
     rootWidth: 18,
   };
   return [
@@ -96,9 +96,9 @@ export const MAYFLY_SPINNERS: RecipeTable = {
       createTuft({
         material: createYarn('#FF6A14'),
         position: 0.76,
-        angle: -62,
-        spread: 16,
-        length: 165,
+        angle: -84,
+        spread: 22,
+        length: 150,
         count: 70,
       }),
       createBody({
@@ -113,7 +113,7 @@ export const MAYFLY_SPINNERS: RecipeTable = {
   'trico-spinner-black': {
     hook: HOOKS.dry,
     parts: [
-      createSpinnerTails('#9A9FA5', 350),
+      createSpinnerTails(COLORS.dun, 320),
       createBody({
         texture: 'thread',
         color: COLORS.black,

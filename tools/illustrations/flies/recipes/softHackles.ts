@@ -49,7 +49,7 @@ export const SOFT_HACKLES: RecipeTable = {
     parts: [
       createTail({ material: MATERIALS.pheasantTail, length: 195, count: 5 }),
       createBody({
-        texture: 'herl',
+        texture: 'featherFiber',
         ...PHEASANT,
         span: [0, 0.68],
         radii: [12, 19, 27],

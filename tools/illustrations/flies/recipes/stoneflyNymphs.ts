@@ -7,81 +7,18 @@ import {
   createThreadHead,
   createWingCase,
 } from '../parts/bodies';
-import { createRubberLegs } from '../parts/legs';
-import { createTuft, moveBehindHook } from '../parts/tufts';
+import { createTuft } from '../parts/tufts';
 import {
   createBiotTails,
   createFeather,
   createFeatherPair,
 } from '../parts/wings';
-import type { Recipe, RecipeTable } from '../types';
-
-function createPatsRubberLegs(
-  color: string,
-  flecks: string[],
-  legColor: string
-): Recipe {
-  const rubber = { color: legColor, barColor: '#1C1714' };
-  return {
-    hook: HOOKS.longShank,
-    parts: [
-      createRubberLegs({
-        ...rubber,
-        position: 0.04,
-        angles: [172, 204],
-        length: 220,
-      }),
-      moveBehindHook(
-        createRubberLegs({
-          ...rubber,
-          position: 0.93,
-          angles: [-34, -12],
-          length: 195,
-        })
-      ),
-      createRubberLegs({
-        ...rubber,
-        position: 0.5,
-        angles: [-128, 124],
-        length: 235,
-      }),
-      createRubberLegs({
-        ...rubber,
-        position: 0.63,
-        angles: [-104, 104],
-        length: 230,
-      }),
-      createRubberLegs({
-        ...rubber,
-        position: 0.76,
-        angles: [-64, 62],
-        length: 225,
-      }),
-      createBody({
-        texture: 'chenille',
-        color,
-        flecks,
-        span: [0, 0.93],
-        radii: [36, 44, 52, 42],
-      }),
-      createThreadHead(color, 0.92),
-    ],
-  };
-}
+import type { RecipeTable } from '../types';
 
 export const STONEFLY_NYMPHS: RecipeTable = {
-  'pats-rubber-legs-black': createPatsRubberLegs(
-    COLORS.black,
-    ['#35343B'],
-    '#3B3A40'
-  ),
-  'pats-rubber-legs-brown': createPatsRubberLegs(
-    COLORS.brown,
-    ['#9A6232', '#2F2118'],
-    '#A36B35'
-  ),
   'kaufmanns-stone-yellow': {
     hook: HOOKS.longShank,
+    rotation: -12,
     parts: [
       ...createBiotTails('#9A6228'),
       ...createFeatherPair({
@@ -121,12 +58,12 @@ export const STONEFLY_NYMPHS: RecipeTable = {
       ...[0.68, 0.81, 0.94].map((position) =>
         createFeather({
           shape: 'rounded',
-          color: '#7D5832',
+          color: '#96693A',
           barColor: '#35241A',
           position,
-          offset: -30,
-          angle: 197,
-          curl: -22,
+          offset: -22,
+          angle: 198,
+          curl: -18,
           length: 135,
           width: 46,
         })

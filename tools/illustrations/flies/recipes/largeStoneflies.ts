@@ -1,16 +1,15 @@
 import { lightenColor } from '../../shared/color';
 import { HOOKS } from '../hooks';
+import { COLORS, MATERIALS } from '../materials';
 import {
-  COLORS,
-  createHair,
-  createRoosterFiber,
-  MATERIALS,
-} from '../materials';
-import { createBack, createBody, createThreadHead } from '../parts/bodies';
+  createBack,
+  createBody,
+  createExtension,
+  createThreadHead,
+} from '../parts/bodies';
 import { createHackle } from '../parts/hackles';
 import { createRubberLegs } from '../parts/legs';
 import { createTail, createTuft } from '../parts/tufts';
-import { createFeatherPair } from '../parts/wings';
 import type { Recipe, RecipeTable } from '../types';
 
 function createStimulator(color: string, thoraxColor: string): Recipe {
@@ -89,11 +88,12 @@ function createChubbyChernobyl(color: string, foamColor: string): Recipe {
         createTuft({
           material: MATERIALS.whiteYarn,
           position,
-          offset: -50,
+          offset: -42,
           angle: 226,
-          spread: 17,
-          length: 265,
-          count: 130,
+          spread: 16,
+          length: 300,
+          count: 220,
+          rootWidth: 26,
           curl: -18,
         })
       ),
@@ -116,98 +116,34 @@ function createChubbyChernobyl(color: string, foamColor: string): Recipe {
         radii: [19, 30, 25],
       }),
       ...tieInPositions.map((position) =>
+        createExtension({
+          texture: 'strands',
+          color: COLORS.brown,
+          position,
+          curve: [
+            [0, -54],
+            [1, 36],
+          ],
+          radii: [8, 8],
+        })
+      ),
+      ...tieInPositions.map((position) =>
         createRubberLegs({
           color: '#D9A558',
           barColor: '#3A2618',
           position,
-          angles: [48, 134],
-          length: 215,
+          angles: [58, 138],
+          length: 175,
         })
       ),
     ],
   };
 }
 
-export const STONEFLY_ADULTS: RecipeTable = {
+export const LARGE_STONEFLIES: RecipeTable = {
   'stimulator-orange': createStimulator(COLORS.orange, COLORS.amber),
   'stimulator-yellow': createStimulator('#EBC23A', COLORS.orange),
   'chubby-chernobyl-orange': createChubbyChernobyl(COLORS.orange, '#45342B'),
   'chubby-chernobyl-yellow': createChubbyChernobyl('#E5B232', '#C39A5E'),
   'chubby-chernobyl-olive': createChubbyChernobyl('#808E30', '#5E4D32'),
-  'yellow-sally-yellow': {
-    hook: HOOKS.nymph,
-    parts: [
-      createBody({
-        texture: 'thread',
-        color: '#E2362A',
-        span: [-0.01, 0.2],
-        radii: [19, 26],
-      }),
-      createBody({
-        texture: 'dubbing',
-        color: '#F2D53C',
-        span: [0.14, 0.92],
-        radii: [24, 30, 22],
-      }),
-      createTuft({
-        material: createHair('#E6D29A', '#B3945A'),
-        position: 0.72,
-        offset: -20,
-        angle: 191,
-        spread: 8,
-        length: 370,
-        count: 80,
-      }),
-      createHackle({
-        material: createRoosterFiber('#D9AC55'),
-        span: [0.7, 0.88],
-        lengths: [155, 150],
-        turnCount: 4,
-      }),
-      createThreadHead('#F2D53C'),
-    ],
-  },
-  'little-black-stone-black': {
-    hook: HOOKS.nymph,
-    parts: [
-      createTail({
-        material: MATERIALS.mooseHair,
-        length: 150,
-        count: 2,
-        angle: 178,
-        spread: 12,
-      }),
-      createBody({
-        texture: 'dubbing',
-        color: COLORS.black,
-        span: [0, 0.92],
-        radii: [16, 27, 22],
-      }),
-      ...createFeatherPair({
-        shape: 'rounded',
-        color: '#777C84',
-        position: 0.76,
-        offset: -22,
-        angle: 187,
-        separation: 5,
-        length: 420,
-        width: 56,
-      }),
-      createHackle({
-        material: MATERIALS.blackHackle,
-        span: [0.7, 0.87],
-        lengths: [140, 140],
-        turnCount: 3,
-      }),
-      createTuft({
-        material: MATERIALS.mooseHair,
-        position: 0.93,
-        angle: -34,
-        spread: 14,
-        length: 135,
-        count: 2,
-      }),
-      createThreadHead(COLORS.black),
-    ],
-  },
 };

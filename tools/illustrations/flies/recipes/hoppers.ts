@@ -1,130 +1,22 @@
-import type { Material } from '../drawing/fiber';
 import { HOOKS } from '../hooks';
 import {
   COLORS,
   createHair,
-  createHenFiber,
   createYarn,
   DEER_HAIR,
   MATERIALS,
-  PEACOCK,
   PHEASANT,
 } from '../materials';
 import { createBead } from '../parts/beads';
-import {
-  createBack,
-  createBody,
-  createExtension,
-  createThreadHead,
-} from '../parts/bodies';
-import { createHackle, createParachute } from '../parts/hackles';
+import { createBack, createBody, createExtension } from '../parts/bodies';
+import { createHackle } from '../parts/hackles';
 import { createRubberLegs } from '../parts/legs';
 import { createLoop } from '../parts/loops';
-import { createTail, createTuft } from '../parts/tufts';
-import { createFeather, createPost } from '../parts/wings';
-import type { Recipe, RecipeTable } from '../types';
+import { createTail } from '../parts/tufts';
+import { createFeather } from '../parts/wings';
+import type { RecipeTable } from '../types';
 
-function createParachuteAnt(color: string, hackle: Material): Recipe {
-  return {
-    hook: HOOKS.dry,
-    parts: [
-      createBody({ texture: 'thread', color, span: [0.3, 1], radii: [11, 11] }),
-      createBody({
-        texture: 'dubbing',
-        color,
-        span: [-0.04, 0.42],
-        radii: [40, 72, 38],
-      }),
-      createPost(MATERIALS.whiteYarn, 0.72),
-      createBody({
-        texture: 'dubbing',
-        color,
-        span: [0.66, 0.95],
-        radii: [30, 46, 28],
-      }),
-      createParachute(hackle, 0.72, 170, 44),
-    ],
-  };
-}
-
-export const TERRESTRIALS: RecipeTable = {
-  'sunken-ant-black': {
-    hook: HOOKS.dry,
-    parts: [
-      createBody({
-        texture: 'thread',
-        color: COLORS.black,
-        span: [0.3, 1],
-        radii: [12, 12],
-      }),
-      createHackle({
-        material: createHenFiber('#5A3820'),
-        span: [0.56, 0.58],
-        lengths: [150, 150],
-        turnCount: 1,
-        fibersPerTurn: 22,
-        curl: 26,
-      }),
-      createBody({
-        texture: 'lacquer',
-        color: '#19181C',
-        span: [-0.04, 0.46],
-        radii: [42, 78, 42],
-      }),
-      createBody({
-        texture: 'lacquer',
-        color: '#19181C',
-        span: [0.67, 0.98],
-        radii: [34, 52, 32],
-      }),
-    ],
-  },
-  'parachute-ant-black': createParachuteAnt(
-    COLORS.black,
-    MATERIALS.grizzlyHackle
-  ),
-  'parachute-ant-rust': createParachuteAnt(COLORS.rust, MATERIALS.gingerHackle),
-  'foam-beetle-black': {
-    hook: HOOKS.dry,
-    parts: [
-      createBody({
-        texture: 'herl',
-        ...PEACOCK,
-        span: [0.02, 0.78],
-        radii: [30, 50, 30],
-      }),
-      createThreadHead(COLORS.black, 0.74),
-      createTuft({
-        material: createYarn('#FF6A14'),
-        position: 0.77,
-        offset: -36,
-        angle: -98,
-        spread: 22,
-        length: 110,
-        count: 70,
-      }),
-      createBack({
-        texture: 'foam',
-        color: '#2B2A30',
-        span: [-0.09, 0.8],
-        heights: [6, 74, 70, 22],
-        radii: [22, 58, 48, 22],
-      }),
-      createBack({
-        texture: 'foam',
-        color: '#2B2A30',
-        span: [0.75, 1],
-        heights: [24, 44],
-        radii: [20, 36, 28],
-      }),
-      createRubberLegs({
-        color: '#35343A',
-        position: 0.74,
-        angles: [50, 104, 142],
-        length: 170,
-      }),
-    ],
-  },
+export const HOPPERS: RecipeTable = {
   'daves-hopper-yellow': {
     hook: HOOKS.longShank,
     parts: [
@@ -220,9 +112,9 @@ export const TERRESTRIALS: RecipeTable = {
       createBack({
         texture: 'foam',
         color: '#FF6A14',
-        span: [0.55, 0.76],
-        heights: [108, 84],
-        radii: [17, 14],
+        span: [0.58, 0.79],
+        heights: [96, 76, 88],
+        radii: [19, 13, 17],
       }),
       createExtension({
         texture: 'strands',
