@@ -23,7 +23,7 @@ const sessionSchema = z.object({
   pendingWipeUserId: z.string().nullable().default(null),
 });
 
-type Session = z.infer<typeof sessionSchema>;
+export type Session = z.infer<typeof sessionSchema>;
 export type SessionStore = PersistedStore<Session>;
 
 /** The session is stored on the device, so launch never waits for the network. */

@@ -1,0 +1,67 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { FieldValue } from 'firebase-admin/firestore';
+import { HttpsError, onCall } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { onSchedule } from 'firebase-functions/scheduler';
+
+import { firestore } from '../shared/firebase';
+import { deleteUserData } from './deleteUserData';
+
+const DELETION_OPTIONS = {
+  secrets: ['APPLE_SIGN_IN_PRIVATE_KEY'],
+  timeoutSeconds: 540,
+};
+
+const deletionMarkers = firestore.collection('deletedAccounts');
+
+/**
+ * Unlike `defineCallable`, accepts a deleted user, so a retry succeeds. The
+ * request names its `userId`, so a queued request cannot delete a later user.
+ */
+export const deleteAccount = onCall(
+  DELETION_OPTIONS,
+  async ({ auth, data }) => {
+    if (!auth) {
+      throw new HttpsError(
+        'unauthenticated',
+        'The request has no valid ID token'
+      );
+    }
+    if (data?.userId !== auth.uid) {
+      throw new HttpsError(
+        'permission-denied',
+        `userId must be the caller's ID, ${auth.uid}`
+      );
+    }
+
+    const marker = await deletionMarkers.doc(auth.uid).get();
+    if (marker.exists) return null;
+
+    // The marker is written first: rules and functions refuse the user once it exists.
+    await marker.ref.set({ cleanupDueAt: Date.now() + millisecondsInHour });
+    await deleteUserData(auth.uid);
+    return null;
+  }
+);
+
+/**
+ * Repeats each deletion until one run succeeds. That completes an interrupted
+ * deletion, and removes what requests in flight wrote after the first run.
+ */
+export const finishAccountDeletions = onSchedule(
+  { ...DELETION_OPTIONS, schedule: 'every 24 hours' },
+  async () => {
+    const { docs: markers } = await deletionMarkers
+      .where('cleanupDueAt', '<=', Date.now())
+      .get();
+
+    for (const marker of markers) {
+      try {
+        await deleteUserData(marker.id);
+        await marker.ref.update({ cleanupDueAt: FieldValue.delete() });
+      } catch (error) {
+        logger.error(`Deletion of userId ${marker.id} failed`, error);
+      }
+    }
+  }
+);
