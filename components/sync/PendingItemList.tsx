@@ -8,11 +8,12 @@ import { Section } from '@/components/ui/Section';
 import { StateView } from '@/components/ui/StateView';
 import { Text } from '@/components/ui/Text';
 import { usePendingItems, useSyncStatus } from '@/hooks/useSync';
+import { formatCount } from '@/lib/domain/formatCount';
 import type { PendingItem } from '@/lib/storage/pendingQueue';
 import { getRecordPath } from '@/lib/storage/storageKeys';
 import { SCREEN_PADDING } from '@/lib/theme/tokens';
 
-import { formatRecordCount, getSyncSummary } from './getSyncSummary';
+import { getSyncSummary } from './getSyncSummary';
 import { PendingItemCard } from './PendingItemCard';
 import { SyncSummaryCard } from './SyncSummaryCard';
 
@@ -34,7 +35,7 @@ export function PendingItemList(): ReactElement {
     <Banner
       tone="warning"
       icon="file-alert-outline"
-      title={`${formatRecordCount(status.unreadableCount)} couldn't be opened`}
+      title={`${formatCount(status.unreadableCount, 'record')} couldn't be opened`}
       message="Nothing was deleted, and the rest of your journal is fine. Check for an app update."
     />
   );
@@ -66,7 +67,7 @@ export function PendingItemList(): ReactElement {
             title="Not backed up yet"
             trailing={
               <Text variant="detail" color="muted-foreground">
-                {formatRecordCount(items.length)}
+                {formatCount(items.length, 'record')}
               </Text>
             }
           />

@@ -2,16 +2,21 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useIsSessionRevoked } from '@/hooks/useSession';
 import { usePendingItems, useRetryItems, useSyncStatus } from '@/hooks/useSync';
 
 export function SyncActionButton(): ReactElement {
   const { isSignedIn, isOnline, isSyncing, failedCount } = useSyncStatus();
+  const isSessionRevoked = useIsSessionRevoked();
   const items = usePendingItems();
   const retryItems = useRetryItems();
 
-  if (!isSignedIn) {
+  if (!isSignedIn || isSessionRevoked) {
     return (
-      <Button label="Sign in to sync" onPress={() => router.push('/sign-in')} />
+      <Button
+        label={isSignedIn ? 'Sign in again' : 'Sign in to sync'}
+        onPress={() => router.push('/welcome')}
+      />
     );
   }
   return (

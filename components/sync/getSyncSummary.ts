@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import type { SyncStatus } from '@/hooks/useSync';
+import { formatCount } from '@/lib/domain/formatCount';
 import type { SyncFailure } from '@/lib/storage/storedValues';
 
 export interface SyncSummary {
@@ -22,8 +23,7 @@ const FAILURE_SUMMARIES: Record<SyncFailure, SyncSummary> = {
   refused: {
     scene: 'error',
     title: "Can't confirm your account",
-    message:
-      'Sign out and back in from Account. Your records stay on this phone.',
+    message: 'Sign in again to keep syncing. Your records stay on this phone.',
     pendingCause: 'Waiting for you to sign in again',
   },
   storage: {
@@ -49,10 +49,6 @@ const OFFLINE_SUMMARY: SyncSummary = {
   pendingCause: 'Waiting for a connection',
 };
 
-export function formatRecordCount(count: number): string {
-  return count === 1 ? '1 record' : `${count.toLocaleString('en-US')} records`;
-}
-
 function getProgressSummary({
   failedCount,
   pendingCount,
@@ -61,7 +57,7 @@ function getProgressSummary({
   if (failedCount > 0) {
     return {
       scene: 'error',
-      title: `${formatRecordCount(failedCount)} didn't sync`,
+      title: `${formatCount(failedCount, 'record')} didn't sync`,
       message:
         'Everything is still safe on this phone. Retry when you have a good signal.',
     };

@@ -28,7 +28,7 @@ export class Partition {
 
   private readonly records = Object.fromEntries(
     COLLECTION_NAMES.map((collection) => [collection, new SnapshotMap()])
-  ) as Record<CollectionName, SnapshotMap<StoredVersion>>;
+  ) as { [Name in CollectionName]: SnapshotMap<StoredRecord<Name>> };
   private readonly tombstones = new Map<string, StoredVersion>();
   private readonly photoTasks = new SnapshotMap<PhotoTask>();
 
@@ -38,16 +38,14 @@ export class Partition {
   listRecords<Name extends CollectionName>(
     collection: Name
   ): readonly StoredRecord<Name>[] {
-    return this.records[
-      collection
-    ].listValues() as readonly StoredRecord<Name>[];
+    return this.records[collection].listValues();
   }
 
   getRecord<Name extends CollectionName>(
     collection: Name,
     id: string
   ): StoredRecord<Name> | undefined {
-    return this.records[collection].get(id) as StoredRecord<Name> | undefined;
+    return this.records[collection].get(id);
   }
 
   /** Returns the record or its tombstone. */
@@ -61,11 +59,12 @@ export class Partition {
   setVersion({ collection, record }: RecordEntry): void {
     const reference = { collection, id: record.id };
     const path = getRecordPath(reference);
+    const records: SnapshotMap<StoredVersion> = this.records[collection];
     if (record.deletedAt === null) {
-      this.records[collection].set(record.id, record);
+      records.set(record.id, record);
       this.tombstones.delete(path);
     } else {
-      this.records[collection].delete(record.id);
+      records.delete(record.id);
       this.tombstones.set(path, record);
     }
     this.unreadablePaths.delete(path);

@@ -17,6 +17,9 @@ export function mergeRemoteRecord(
   if (!remote) return [{ type: 'quarantine', reference, value: fields }];
 
   const local = partition.getVersion(reference);
+  if (local?.syncState === 'synced' && local.updatedAt >= remote.updatedAt) {
+    return [];
+  }
   if (local && local.updatedAt > remote.updatedAt) {
     // The device that wrote `remote` may have removed the photo of `local`.
     return createPhotoChanges('upload', collection, local, remote);

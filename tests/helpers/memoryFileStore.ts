@@ -5,8 +5,10 @@ export function createMemoryFileStore(): FileStore {
   return {
     writeFile: async (path, bytes) => void files.set(path, bytes),
     readFile: async (path) => files.get(path) ?? null,
-    getFileUri: async (path) => (files.has(path) ? `file:///documents/${path}` : null),
+    getFileUri: async (path) =>
+      files.has(path) ? `file:///documents/${path}` : null,
     deleteFile: async (path) => void files.delete(path),
-    listFiles: async (directory) => [...files.keys()].filter((path) => path.startsWith(`${directory}/`)),
+    listFiles: async (directory) =>
+      [...files.keys()].filter((path) => path.startsWith(`${directory}/`)),
   };
 }

@@ -8,7 +8,8 @@ export function createMemoryStorage(): KeyValueStorage {
     removeItem: async (key) => void values.delete(key),
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    multiSet: async (entries) => entries.forEach(([key, value]) => values.set(key, value)),
+    multiSet: async (entries) =>
+      entries.forEach(([key, value]) => values.set(key, value)),
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
   };
 }

@@ -5,6 +5,7 @@ import { idSchema } from '@/lib/domain/records/fields';
 
 import { defineCallable } from '../shared/callable';
 import { firestore } from '../shared/firebase';
+import { removeExif } from './removeExif';
 import { validatePhoto } from './validatePhoto';
 
 const keyRequestSchema = z.object({ key: idSchema });
@@ -22,7 +23,10 @@ export const putMedia = defineCallable(
   async ({ key, jpegBase64 }, { userId }) => {
     const jpeg = Buffer.from(jpegBase64, 'base64');
     await validatePhoto(jpeg);
-    await getMediaReference(userId, key).set({ userId, jpeg });
+    await getMediaReference(userId, key).set({
+      userId,
+      jpeg: removeExif(jpeg),
+    });
     return null;
   }
 );

@@ -1,5 +1,4 @@
 import { HttpsError } from 'firebase-functions/https';
-import sharp from 'sharp';
 
 import {
   MAX_PHOTO_BYTE_COUNT,
@@ -10,11 +9,13 @@ function rejectPhoto(reason: string): never {
   throw new HttpsError('invalid-argument', `jpegBase64 ${reason}`);
 }
 
-/** Throws `invalid-argument` unless `jpeg` is a JPEG within the size limits and without EXIF. */
+/** Throws `invalid-argument` unless `jpeg` is a JPEG within the size limits. */
 export async function validatePhoto(jpeg: Buffer): Promise<void> {
   if (jpeg.length > MAX_PHOTO_BYTE_COUNT) {
     rejectPhoto(`decodes to more than ${MAX_PHOTO_BYTE_COUNT} bytes`);
   }
+  // A static import would slow the start of every other function.
+  const { default: sharp } = await import('sharp');
   const metadata = await sharp(jpeg)
     .metadata()
     .catch(() => null);
@@ -22,5 +23,4 @@ export async function validatePhoto(jpeg: Buffer): Promise<void> {
   if (Math.max(metadata.width, metadata.height) > MAX_PHOTO_SIDE_PX) {
     rejectPhoto(`has a side longer than ${MAX_PHOTO_SIDE_PX} pixels`);
   }
-  if (metadata.exif) rejectPhoto('contains EXIF metadata');
 }
