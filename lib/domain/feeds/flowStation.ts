@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { positionSchema } from '../position';
-import { conditionsSchema } from '../records/catch';
 import { idSchema, nameSchema } from '../records/fields';
 import { instantSchema } from '../time';
 import { cellIdSchema, MAX_CELL_COUNT } from './gridCell';
@@ -39,9 +38,9 @@ export const flowStationSchema = positionSchema.extend({
   id: idSchema,
   name: nameSchema,
   cellId: z.string(),
-  flowCfs: conditionsSchema.shape.flowCfs,
+  flowCfs: z.number().nullable(),
   flowMissingReason: missingReasonSchema.nullable(),
-  waterTempC: conditionsSchema.shape.waterTempC,
+  waterTempC: z.number().nullable(),
   waterTempMissingReason: missingReasonSchema.nullable(),
   /** The time of the older of the two values. */
   readAt: instantSchema,
