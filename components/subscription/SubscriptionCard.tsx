@@ -1,7 +1,6 @@
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 import { Badge } from '@/components/ui/Badge';
@@ -14,11 +13,7 @@ import { useEntitlement, useTrustedNow } from '@/hooks/useEntitlement';
 import { useProfile } from '@/hooks/useSession';
 
 import { describeSubscription } from './describeSubscription';
-
-const STORE_SUBSCRIPTIONS_URL =
-  Platform.OS === 'ios'
-    ? 'https://apps.apple.com/account/subscriptions'
-    : 'https://play.google.com/store/account/subscriptions';
+import { openStoreSubscriptions } from './openStoreSubscriptions';
 
 /** The status, source and expiry of the subscription, with the actions that change them. */
 export function SubscriptionCard(): ReactElement {
@@ -71,7 +66,7 @@ export function SubscriptionCard(): ReactElement {
         {isSubscriber && isBilledByStore && (
           <Button
             label="Manage subscription"
-            onPress={() => void openURL(STORE_SUBSCRIPTIONS_URL)}
+            onPress={openStoreSubscriptions}
           />
         )}
         <Button

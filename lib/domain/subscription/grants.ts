@@ -23,7 +23,7 @@ export const storeGrantSchema = z.object({
 });
 type StoreGrant = z.infer<typeof storeGrantSchema>;
 
-type SubscriptionFields = Pick<
+export type SubscriptionFields = Pick<
   UserProfile,
   'subStatus' | 'subSource' | 'subExpiresAt' | 'subWillRenew'
 >;

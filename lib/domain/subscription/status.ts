@@ -22,7 +22,6 @@ export type Receipt = z.infer<typeof receiptSchema>;
 export const statusRequestSchema = z.object({
   utcOffsetMinutes: utcOffsetMinutesSchema,
 });
-export type StatusRequest = z.infer<typeof statusRequestSchema>;
 
 /** The response of each subscription endpoint. */
 export const subscriptionStatusSchema = z.object({

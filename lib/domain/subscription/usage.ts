@@ -22,10 +22,7 @@ export const usageSchema = z.object({
 });
 export type Usage = z.infer<typeof usageSchema>;
 
-export type ServerCount = Pick<
-  UserProfile,
-  'freeIdsMonth' | 'freeIdsUsedMonth'
->;
+type ServerCount = Pick<UserProfile, 'freeIdsMonth' | 'freeIdsUsedMonth'>;
 
 /** Returns the calendar month of `instant` as `YYYY-MM`. */
 export function getMonthKey(
@@ -35,12 +32,17 @@ export function getMonthKey(
   return formatAtOffset(instant, utcOffsetMinutes, 'yyyy-MM');
 }
 
+export function getServerCount(server: ServerCount, month: string): number {
+  return server.freeIdsMonth === month ? server.freeIdsUsedMonth : 0;
+}
+
 /** Returns the greater of the device's and the server's count for the current month. */
 export function getUsedCount(usage: Usage, server: ServerCount): number {
   const month = getMonthKey(usage.trustedNow);
-  const serverCount =
-    server.freeIdsMonth === month ? server.freeIdsUsedMonth : 0;
-  return Math.max(usage.countsByMonth[month] ?? 0, serverCount);
+  return Math.max(
+    usage.countsByMonth[month] ?? 0,
+    getServerCount(server, month)
+  );
 }
 
 function setUsedCount(usage: Usage, usedCount: number): Usage {

@@ -1,0 +1,38 @@
+import { createHash } from 'node:crypto';
+
+import type {
+  CollectionReference,
+  DocumentReference,
+  Query,
+} from 'firebase-admin/firestore';
+
+import type { Receipt } from '@/lib/domain/subscription/status';
+
+import { firestore } from '../shared/firebase';
+
+export const usersCollection = firestore.collection('users');
+export const subscriptionsCollection = firestore.collection('subscriptions');
+
+function computeSha256(text: string): string {
+  return createHash('sha256').update(text).digest('hex');
+}
+
+/** The document ID is the only trace of `code` in the database. */
+export function getKitCodeReference(code: string): DocumentReference {
+  return firestore.collection('kitCodes').doc(computeSha256(code));
+}
+
+export function getKitGrantsCollection(userId: string): CollectionReference {
+  return usersCollection.doc(userId).collection('kitGrants');
+}
+
+export function getSubscriptionReference({
+  store,
+  purchaseId,
+}: Receipt): DocumentReference {
+  return subscriptionsCollection.doc(computeSha256(`${store}:${purchaseId}`));
+}
+
+export function getSubscriptionsQuery(userId: string): Query {
+  return subscriptionsCollection.where('userId', '==', userId);
+}

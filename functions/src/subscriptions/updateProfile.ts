@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import type { DocumentData, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+
+import {
+  deriveSubscription,
+  kitGrantSchema,
+  storeGrantSchema,
+  type SubscriptionFields,
+} from '@/lib/domain/subscription/grants';
+import type { SubscriptionStatus } from '@/lib/domain/subscription/status';
+import { getMonthKey, getServerCount } from '@/lib/domain/subscription/usage';
+import { userProfileSchema } from '@/lib/domain/user';
+
+import { firestore } from '../shared/firebase';
+import { countFreeIdentifications } from './countFreeIdentifications';
+import {
+  getKitGrantsCollection,
+  getSubscriptionsQuery,
+  usersCollection,
+} from './references';
+
+/** Throws for a deleted user, so that a request in flight cannot create the document again. */
+async function readUserDocument(
+  transaction: Transaction,
+  userId: string
+): Promise<DocumentData> {
+  const [user, deletionMarker] = await transaction.getAll(
+    usersCollection.doc(userId),
+    firestore.collection('deletedAccounts').doc(userId)
+  );
+  if (deletionMarker.exists)
+    throw new HttpsError('permission-denied', `User ${userId} is deleted`);
+  return user.data() ?? {};
+}
+
+async function readSubscriptionFields(
+  transaction: Transaction,
+  userId: string
+): Promise<SubscriptionFields> {
+  const [kitGrants, storeGrants] = await Promise.all([
+    transaction.get(getKitGrantsCollection(userId)),
+    transaction.get(getSubscriptionsQuery(userId)),
+  ]);
+  return deriveSubscription(
+    kitGrants.docs.map((document) => kitGrantSchema.parse(document.data())),
+    storeGrants.docs.map((document) => storeGrantSchema.parse(document.data())),
+    Date.now()
+  );
+}
+
+/** Writes the `sub*` fields that the user's grants imply. */
+export function updateSubscriptionFields(userId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    transaction.update(
+      usersCollection.doc(userId),
+      await readSubscriptionFields(transaction, userId)
+    );
+  });
+}
+
+/** Writes the `sub*` and `freeIds*` fields, and resolves to the status that the device caches. */
+export function updateStatus(
+  userId: string,
+  utcOffsetMinutes: number
+): Promise<SubscriptionStatus> {
+  return firestore.runTransaction(async (transaction) => {
+    const user = await readUserDocument(transaction, userId);
+    const storedProfile = userProfileSchema.parse(user);
+    const subscription = await readSubscriptionFields(transaction, userId);
+
+    const now = Date.now();
+    const freeIdsMonth = getMonthKey(now, utcOffsetMinutes);
+    const syncedCount = await countFreeIdentifications(
+      userId,
+      subscription.subExpiresAt ?? 0,
+      now,
+      utcOffsetMinutes
+    );
+    const freeIdsUsedMonth = Math.max(
+      syncedCount,
+      getServerCount(storedProfile, freeIdsMonth)
+    );
+
+    const profile = {
+      ...subscription,
+      kitId: storedProfile.kitId,
+      freeIdsMonth,
+      freeIdsUsedMonth,
+    };
+    const storeAccountToken: string = user.storeAccountToken ?? randomUUID();
+    transaction.set(
+      usersCollection.doc(userId),
+      { ...profile, storeAccountToken },
+      { merge: true }
+    );
+    return { userId, profile, storeAccountToken, serverNow: now };
+  });
+}
