@@ -87,6 +87,6 @@ export const DAMSELFLY_ADULT: Drawing = {
   features: [
     { label: 'Wings held together over the back', position: [20, -178] },
     { label: 'Long, matchstick-thin body', position: [-130, 68] },
-    { label: 'Eyes set wide apart', position: [288, -92] },
+    { label: 'Eyes set wide apart', position: [312, -82] },
   ],
 };

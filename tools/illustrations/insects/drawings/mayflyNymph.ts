@@ -12,93 +12,91 @@ import {
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments, repeatAlongSpine } from '../parts/segments';
 import { createSpine } from '../parts/spine';
-import { drawMottling, drawTuft } from '../parts/textures';
+import { drawMottling } from '../parts/textures';
 
 const DARK = '#33230F';
-const PALE = '#D2B574';
+const PALE = '#DCC690';
+const BODY_COLOR = '#7A5C30';
 const LEG = {
-  color: '#B08F50',
-  bandColor: '#432D14',
-  hairLength: 10,
-  hairSpacing: 4,
+  color: '#C4AC74',
+  bandColor: '#7A5C30',
+  hairLength: 5,
   hasSingleClaw: true,
 };
 const TAIL = {
-  color: '#94733C',
+  color: '#A88C56',
   bandColor: DARK,
-  hairLength: 20,
-  hairSpacing: 4,
+  hairLength: 14,
+  hairSpacing: 2.5,
 };
-const ABDOMEN = createSpine('50,0,50 -30,0,54 -130,0,41 -225,0,18');
+const ABDOMEN = createSpine('80,0,41 -10,2,44 -120,6,33 -230,0,15');
 
 const GILL = fadeLayers(
   0.85,
-  drawTuft([4, 4], 40, 46, '#8B7A62'),
-  drawPlate(parsePoints('0,0 2,30 24,56 56,66 58,38 34,8'), '#A89468', {
+  drawPlate(parsePoints('0,0 10,26 36,52 70,70 50,36 22,8'), '#A08C60', {
     markings: [
-      drawLine('2,2 26,32 54,62', DARK, 2.2),
+      drawLine('2,2 32,34 66,66', DARK, 2.4),
       strokePath(
-        'M12 15l-2 20M12 15l22 4M22 28l0 20M22 28l24 4M34 42l2 16M34 42l18 3',
+        'M14 15l2 18M14 15l19 3M26 28l3 19M26 28l21 4M40 42l4 15M40 42l16 5',
         DARK,
-        1,
-        0.6
+        1.1,
+        0.7
       ),
     ],
   })
 );
 
 export const MAYFLY_NYMPH: Drawing = {
-  rotationDegrees: -27,
+  // At this angle the tails fit in the square crop that the classifier reads.
+  rotationDegrees: -42,
   layers: [
-    drawFilament('-220,-9,5.5 -320,-42,4 -420,-92,2.4 -500,-150,0.8', TAIL),
-    drawFilament('-220,0,5.5 -330,2,4 -440,-2,2.4 -535,-14,0.8', TAIL),
-    drawFilament('-220,9,5.5 -320,44,4 -415,84,2.4 -505,112,0.8', TAIL),
-    drawLegs(
-      LEG,
-      '196,-36,17 228,-128,8 302,-146,5.5 344,-132',
-      '140,-46,18 112,-152,8 150,-222,5.5 182,-248',
-      '80,-44,18 4,-142,8 -78,-184,5.5 -124,-192',
-      '196,36,17 220,130,8 294,158,5.5 338,152',
-      '140,46,18 104,150,8 126,228,5.5 154,258',
-      '80,44,18 0,138,8 -74,192,5.5 -118,206'
+    drawFilament('-224,-8,4.5 -314,-26,3.2 -408,-54,2 -494,-96,0.6', TAIL),
+    drawFilament('-224,0,4.5 -320,-6,3.2 -410,-12,2 -496,-24,0.6', TAIL),
+    drawFilament('-224,8,4.5 -318,16,3.2 -412,32,2 -504,60,0.6', TAIL),
+    mirrorLayers(
+      drawLegs(
+        LEG,
+        '204,-24,8 176,-80,4.5 148,-112,3.2 122,-122',
+        '160,-36,8.5 112,-86,4.5 72,-110,3.2 44,-116',
+        '110,-34,8.5 50,-82,4.5 4,-108,3.2 -26,-112'
+      )
     ),
     ...[-0.85, 0.85].map((offset) =>
       repeatAlongSpine(ABDOMEN, createRange(7, 0.1, 0.7), offset, GILL)
     ),
-    drawSegments(ABDOMEN, 10, '#6F4F24', {
-      bandColor: DARK,
-      profile: [0.9, 1, 1.05],
+    drawSegments(ABDOMEN, 10, '#8C6C38', {
+      profile: [0.94, 1, 1.03],
       markings: [
         mirrorLayers(
-          drawPatch('10,10 12,22 27,25 24,13', PALE, 0.6),
-          drawPatch('8,38 10,48 30,48 26,40', PALE, 0.55)
+          drawPatch('8,34 10,48 32,48 28,36', PALE, 0.5),
+          drawLine('8,10 24,18', DARK, 7, 0.5)
         ),
-        drawLine('6,0 34,0', PALE, 4, 0.55),
+        drawLine('6,0 34,0', PALE, 6, 0.5),
       ],
     }),
     drawPlate(
-      mirrorOutline('184,0 178,-46 140,-60 90,-58 52,-44 44,0'),
-      '#73522A',
+      mirrorOutline('204,0 196,-36 160,-48 110,-48 76,-36 68,0'),
+      BODY_COLOR,
       {
         markings: [
-          drawMottling('44,-60 184,60', DARK, 70, 8),
+          drawMottling('68,-50 204,50', DARK, 70, 7),
           mirrorLayers(
-            drawPatch('168,-16 160,-38 138,-42 146,-22', PALE, 0.55),
-            drawPatch('128,-8 122,-18 100,-10', PALE, 0.6)
+            drawLine('190,-14 168,-22 140,-12', PALE, 4, 0.4),
+            drawPatch('186,-30 176,-42 160,-36', PALE, 0.4)
           ),
-          drawLine('184,0 60,0', PALE, 3),
+          drawLine('204,0 70,0', PALE, 2.5),
         ],
       }
     ),
     mirrorLayers(
       drawPlate(
-        parsePoints('130,-52 84,-60 34,-48 4,-26 26,-10 76,-6 106,-24'),
-        '#3E2C17',
+        parsePoints('156,-44 110,-50 62,-40 36,-22 56,-8 100,-5 130,-22'),
+        '#1F160C',
         {
           gloss: 0.3,
           markings: [
             strokePath(
-              'M122 -48Q60 -52 14 -28M122 -48Q70 -38 22 -18M122 -48Q86 -26 46 -12',
+              'M148 -42Q90 -44 44 -24M148 -42Q98 -32 52 -15M148 -42Q112 -22 74 -10',
               '#A58650',
               1.3,
               0.55
@@ -108,39 +106,36 @@ export const MAYFLY_NYMPH: Drawing = {
       )
     ),
     drawPlate(
-      mirrorOutline('226,0 226,-40 212,-56 182,-52 174,-28 172,0'),
-      '#7C5A2C',
+      mirrorOutline('226,0 224,-26 214,-36 198,-38 196,-20 196,0'),
+      BODY_COLOR,
       {
         markings: [
-          drawMottling('172,-56 228,56', DARK, 40, 7),
-          mirrorLayers(
-            drawPatch('220,-46 208,-56 184,-50 196,-42', PALE),
-            drawPatch('208,-12 204,-28 190,-18', PALE, 0.6)
-          ),
-          drawLine('226,0 172,0', PALE, 3),
+          drawMottling('196,-38 226,38', DARK, 24, 6),
+          drawLine('226,0 196,0', PALE, 2.5),
         ],
       }
     ),
     mirrorLayers(
-      drawFilament('280,-20,3.2 326,-42,2 380,-56,0.7', { color: '#9A7C46' })
+      drawFilament('266,-12,2.4 296,-30,1.2 320,-58,0.5', { color: '#B49C68' })
     ),
     drawPlate(
-      mirrorOutline('296,0 288,-28 264,-48 234,-48 222,-26 220,0'),
-      '#82602F',
+      mirrorOutline('284,0 277,-28 256,-47 228,-46 218,-26 218,0'),
+      '#8C6C38',
       {
         markings: [
-          drawMottling('220,-50 296,50', DARK, 50, 6),
-          strokePath('M222 0H252L274 -20M252 0L274 20', PALE, 2.5, 0.7),
+          drawMottling('218,-56 288,56', DARK, 90, 5),
+
+          drawLine('222,0 268,0', PALE, 3, 0.5),
         ],
       }
     ),
-    drawEye([246, -37], 16, 13),
-    drawEye([246, 37], 16, 13),
+    drawEye([240, -31], 14, 11),
+    drawEye([240, 31], 14, 11),
   ],
   features: [
-    { label: 'Three tails (a few kinds have two)', position: [-360, -122] },
-    { label: 'Gills along the abdomen', position: [-140, 140] },
-    { label: 'Dark wing pads on the back', position: [142, 0] },
-    { label: 'Short, fine antennae', position: [378, 4] },
+    { label: 'Three tails (a few kinds have two)', position: [-330, -94] },
+    { label: 'Gills along the abdomen', position: [-130, 146] },
+    { label: 'Dark wing pads on the back', position: [170, 0] },
+    { label: 'One claw on each foot', position: [130, 176] },
   ],
 };
