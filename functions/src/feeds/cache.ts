@@ -12,7 +12,6 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
-import { warn } from 'firebase-functions/logger';
 
 import { firestore } from '../shared/firebase';
 import { FeedError } from './feedError';
@@ -38,7 +37,7 @@ type CacheEntry = { expiresAt: Timestamp } & (
 );
 
 function getExpiry(durationMs: number): Timestamp {
-  return Timestamp.fromMillis(Date.now() + durationMs);
+  return Timestamp.fromMillis(Timestamp.now().toMillis() + durationMs);
 }
 
 /** Marks the entry as loading, unless another request has written it since `snapshot`. */
@@ -77,7 +76,7 @@ async function loadEntry<Value>(
     } satisfies CacheEntry);
     return value;
   } catch (error) {
-    warn(`Cache entry ${reference.id} failed to load: ${error}`);
+    console.warn(`Cache entry ${reference.id} failed to load: ${error}`);
     const retryAfterMs = error instanceof FeedError ? error.retryAfterMs : 0;
     const retryDelayMs = Math.min(
       Math.max(retryAfterMs, MIN_RETRY_DELAY_MS),
@@ -107,7 +106,7 @@ export async function getCachedValue<Value>(
     const snapshot = await reference.get();
     const entry = snapshot.data() as CacheEntry | undefined;
 
-    if (!entry || entry.expiresAt.toMillis() <= Date.now()) {
+    if (!entry || entry.expiresAt <= Timestamp.now()) {
       if (await acquireLease(snapshot))
         return loadEntry(reference, maxAgeMs, loadValue);
     } else if (entry.status === 'loaded') {
