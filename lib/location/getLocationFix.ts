@@ -28,13 +28,15 @@ export async function getLocationFix(
 
   function handleFix(fix: LocationFix): void {
     if (clock.getNow() - fix.fixedAt > MAX_FIX_AGE_MS) return;
-    const isAccurate = fix.accuracyM !== null && fix.accuracyM <= MAX_ACCURACY_M;
+    const isAccurate =
+      fix.accuracyM !== null && fix.accuracyM <= MAX_ACCURACY_M;
     result = { status: isAccurate ? 'accurate' : 'coarse', fix };
     if (isAccurate) finishWatch();
   }
 
   try {
-    if (!(await location.requestPermission())) return { status: 'denied', fix: null };
+    if (!(await location.requestPermission()))
+      return { status: 'denied', fix: null };
     const unsubscribe = await location.watchPosition(handleFix);
     await pTimeout(watchFinished, { milliseconds: TIMEOUT_MS, message: false });
     unsubscribe();

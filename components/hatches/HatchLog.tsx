@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { JournalList } from '@/components/journal/JournalList';
+import { RecordsGate } from '@/components/ui/RecordsGate';
+import { useLatestMatchesByHatchId } from '@/hooks/useHatchMatches';
+import { useRecords } from '@/hooks/useRecords';
+import { formatCount } from '@/lib/domain/formatCount';
+import type { Hatch } from '@/lib/domain/records/hatch';
+
+import { EmptyHatchLog } from './EmptyHatchLog';
+import { HatchCard } from './HatchCard';
+
+function getObservedAt(hatch: Hatch): number {
+  return hatch.observedAt;
+}
+
+export function HatchLog(): ReactElement {
+  const hatches = useRecords('hatches');
+  const latestMatches = useLatestMatchesByHatchId();
+
+  return (
+    <RecordsGate subject="your hatches" className="px-4 pt-2">
+      {hatches.length === 0 ? (
+        <EmptyHatchLog />
+      ) : (
+        <JournalList
+          records={hatches}
+          getInstant={getObservedAt}
+          formatDayCount={(count) => formatCount(count, 'hatch', 'hatches')}
+          renderRecord={(hatch) => (
+            <HatchCard
+              hatch={hatch}
+              latestMatch={latestMatches.get(hatch.id)}
+            />
+          )}
+        />
+      )}
+    </RecordsGate>
+  );
+}

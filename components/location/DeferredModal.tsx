@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+
+import { useIsModalOpen } from '@/hooks/useOpenModals';
+
+/** Longer than the animation of a closing modal, during which iOS presents no other. */
+const OPEN_DELAY_MS = 400;
+
+/** Mounts a modal that no tap opened, once its screen is focused and no other modal is open. */
+export function DeferredModal({ children }: PropsWithChildren): ReactNode {
+  const isFocused = useIsFocused();
+  const isModalOpen = useIsModalOpen();
+  const [hasOpened, setHasOpened] = useState(false);
+
+  useEffect(() => {
+    if (!isFocused || isModalOpen) return;
+    const timer = setTimeout(() => setHasOpened(true), OPEN_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused, isModalOpen]);
+
+  return hasOpened && children;
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+
+import { DeleteButton } from '@/components/journal/DeleteButton';
+import { PinField } from '@/components/location/PinField';
+import { PinPickerSheet } from '@/components/location/PinPickerSheet';
+import { PinPicture } from '@/components/location/PinPicture';
+import { Button } from '@/components/ui/Button';
+import { DraftBanner } from '@/components/ui/DraftBanner';
+import { FormSection } from '@/components/ui/FormSection';
+import { Screen } from '@/components/ui/Screen';
+import { useFormDraft } from '@/hooks/useFormDraft';
+import { useRecordActions } from '@/hooks/useRecords';
+import { useWaterForm } from '@/hooks/useWaterForm';
+import type { Pin } from '@/lib/domain/journal/pin';
+import {
+  EMPTY_WATER_FORM,
+  getWaterFormValues,
+} from '@/lib/domain/journal/waterForm';
+import { getPosition } from '@/lib/domain/position';
+import type { WaterBody } from '@/lib/domain/records/waterBody';
+import { navigateBack } from '@/lib/navigation';
+import { showSaveError, showToast } from '@/lib/toast';
+
+import { WaterNameField } from './WaterNameField';
+
+/** Edits `water`, or creates one when it is omitted. */
+export function WaterForm({ water }: { water?: WaterBody }): ReactElement {
+  const { deleteRecord } = useRecordActions();
+  const { form, saving } = useWaterForm(
+    water ? getWaterFormValues(water) : EMPTY_WATER_FORM,
+    water?.id
+  );
+  const draft = useFormDraft(`water-${water?.id ?? 'new'}`, form);
+  const { control } = form;
+  const { field: position } = useController({ control, name: 'position' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectPin(pin: Pin | null): void {
+    setIsPickerOpen(false);
+    position.onChange(pin && getPosition(pin));
+  }
+
+  async function closeForm(toastTitle: string): Promise<void> {
+    await draft.clearDraft();
+    navigateBack();
+    showToast({ title: toastTitle });
+  }
+
+  async function deleteWater(id: string): Promise<void> {
+    await deleteRecord('waterBodies', id);
+    await closeForm('Water deleted');
+  }
+
+  const submitForm = form.handleSubmit((values) =>
+    saving.mutate(values, {
+      onSuccess: () => closeForm('Water saved'),
+      onError: showSaveError,
+    })
+  );
+
+  return (
+    <Screen
+      title={water ? 'Edit water' : 'New water'}
+      footer={
+        <Button
+          label="Save water"
+          isLoading={saving.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <DraftBanner draft={draft} />
+      <FormSection title="The water">
+        <WaterNameField control={control} />
+        <PinField
+          position={position.value}
+          hint="Hatches and catches near the pin are tagged with this water."
+          onPress={() => setIsPickerOpen(true)}
+        />
+        {position.value && <PinPicture className="h-32" />}
+      </FormSection>
+      {water && (
+        <DeleteButton
+          label="Delete water"
+          title={`Delete ${water.name}?`}
+          message="Your hatches and catches there stay in your journal, with their pins."
+          onDelete={() => deleteWater(water.id)}
+        />
+      )}
+      {isPickerOpen && (
+        <PinPickerSheet
+          position={position.value}
+          onSelect={selectPin}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

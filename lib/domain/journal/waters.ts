@@ -1,0 +1,72 @@
+import { getDistanceKm, getPosition, type Position } from '../position';
+import type { WaterBody } from '../records/waterBody';
+
+const MAX_NEARBY_DISTANCE_KM = 8;
+
+/** Returns Infinity when `water` or `origin` has no position. */
+export function getWaterDistanceKm(
+  water: WaterBody,
+  origin: Position | null
+): number {
+  const position = getPosition(water);
+  return position && origin ? getDistanceKm(origin, position) : Infinity;
+}
+
+/** Sorts by distance from `origin`, and by name where the distance is unknown. */
+export function sortWaters(
+  waters: readonly WaterBody[],
+  origin: Position | null
+): WaterBody[] {
+  return waters
+    .map((water) => ({ water, distanceKm: getWaterDistanceKm(water, origin) }))
+    .sort((left, right) =>
+      left.distanceKm === right.distanceKm
+        ? left.water.name.localeCompare(right.water.name)
+        : left.distanceKm - right.distanceKm
+    )
+    .map(({ water }) => water);
+}
+
+/** Returns the ID of the nearest water within `MAX_NEARBY_DISTANCE_KM` of `origin`. */
+export function findNearbyWaterId(
+  waters: readonly WaterBody[],
+  origin: Position | null
+): string | null {
+  const nearbyWaters = waters.filter(
+    (water) => getWaterDistanceKm(water, origin) <= MAX_NEARBY_DISTANCE_KM
+  );
+  return sortWaters(nearbyWaters, origin)[0]?.id ?? null;
+}
+
+/** iOS types a curly apostrophe and Android a straight one, and many map names have none. */
+function normalizeName(name: string): string {
+  return name.toLowerCase().replace(/['’]/g, '').replace(/\s+/g, ' ').trim();
+}
+
+export function searchWaters(
+  waters: readonly WaterBody[],
+  query: string
+): WaterBody[] {
+  const normalizedQuery = normalizeName(query);
+  return waters.filter(({ name }) =>
+    normalizeName(name).includes(normalizedQuery)
+  );
+}
+
+export function hasWaterNamed(
+  waters: readonly WaterBody[],
+  name: string
+): boolean {
+  return waters.some(
+    (water) => normalizeName(water.name) === normalizeName(name)
+  );
+}
+
+export function countByWaterId(
+  records: readonly { waterBodyId: string | null }[]
+): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const { waterBodyId } of records)
+    counts.set(waterBodyId, (counts.get(waterBodyId) ?? 0) + 1);
+  return counts;
+}

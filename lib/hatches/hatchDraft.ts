@@ -1,0 +1,3 @@
+export function getHatchDraftName(hatchId: string): string {
+  return `hatch-${hatchId}`;
+}
