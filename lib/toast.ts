@@ -24,5 +24,9 @@ export function showToast(options: ToastOptions): void {
 
 /** Reports a rejected write to the device's storage. */
 export function showSaveError(error: unknown): void {
-  showToast({ tone: 'danger', title: 'Not saved', message: getSaveErrorMessage(error) });
+  showToast({
+    tone: 'danger',
+    title: 'Not saved',
+    message: getSaveErrorMessage(error),
+  });
 }

@@ -9,7 +9,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SHADOWS } from '@/lib/theme/tokens';
 
 import { TabBarBackground } from './TabBarBackground';
-import { IDENTIFY_BUTTON_OVERHANG, IDENTIFY_BUTTON_SIZE, TAB_BAR_HEIGHT } from './tabBarLayout';
+import {
+  IDENTIFY_BUTTON_OVERHANG,
+  IDENTIFY_BUTTON_SIZE,
+  TAB_BAR_HEIGHT,
+} from './tabBarLayout';
 
 interface Tab {
   routeName: string;
@@ -19,10 +23,25 @@ interface Tab {
 }
 
 const TABS: Tab[] = [
-  { routeName: 'index', label: 'Home', icon: 'home-variant-outline', selectedIcon: 'home-variant' },
-  { routeName: 'fly-box', label: 'Fly Box', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
+  {
+    routeName: 'index',
+    label: 'Home',
+    icon: 'home-variant-outline',
+    selectedIcon: 'home-variant',
+  },
+  {
+    routeName: 'fly-box',
+    label: 'Fly Box',
+    icon: 'view-grid-outline',
+    selectedIcon: 'view-grid',
+  },
   { routeName: 'map', label: 'Map', icon: 'map-outline', selectedIcon: 'map' },
-  { routeName: 'journal', label: 'Journal', icon: 'notebook-outline', selectedIcon: 'notebook' },
+  {
+    routeName: 'journal',
+    label: 'Journal',
+    icon: 'notebook-outline',
+    selectedIcon: 'notebook',
+  },
 ];
 
 const styles = StyleSheet.create({
@@ -35,7 +54,12 @@ interface Props extends BottomTabBarProps {
   onIdentify: () => void;
 }
 
-export function TabBar({ state, navigation, insets, onIdentify }: Props): ReactElement {
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  onIdentify,
+}: Props): ReactElement {
   function renderTab(tab: Tab): ReactElement {
     const isSelected = state.routes[state.index].name === tab.routeName;
     const color = isSelected ? 'primary' : 'muted-foreground';
@@ -49,7 +73,11 @@ export function TabBar({ state, navigation, insets, onIdentify }: Props): ReactE
         className="flex-1 items-center justify-center gap-0.5"
         style={styles.tab}
       >
-        <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={25} color={color} />
+        <Icon
+          name={isSelected ? tab.selectedIcon : tab.icon}
+          size={25}
+          color={color}
+        />
         <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
           {tab.label}
         </Text>

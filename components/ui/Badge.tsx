@@ -12,7 +12,11 @@ interface Props {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'muted-foreground', icon }: Props): ReactElement {
+export function Badge({
+  label,
+  tone = 'muted-foreground',
+  icon,
+}: Props): ReactElement {
   return (
     <View
       className={clsx(

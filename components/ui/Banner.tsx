@@ -15,11 +15,20 @@ interface Props {
   action?: Action;
 }
 
-export function Banner({ icon, title, message, tone = 'primary', action }: Props): ReactElement {
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'primary',
+  action,
+}: Props): ReactElement {
   return (
     <View
       aria-live="polite"
-      className={clsx('flex-row items-center gap-3 rounded-button px-4', TONE_FILL_CLASSES[tone])}
+      className={clsx(
+        'flex-row items-center gap-3 rounded-button px-4',
+        TONE_FILL_CLASSES[tone]
+      )}
     >
       <Icon name={icon} color={tone} />
       <View className="flex-1 gap-0.5 py-3">

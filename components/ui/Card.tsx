@@ -10,12 +10,24 @@ const CARD_CLASS = 'rounded-card bg-surface';
 
 export function Card({ className, style, ...props }: ViewProps): ReactElement {
   return (
-    <View className={clsx(CARD_CLASS, className)} style={[SHADOWS.card, style]} {...props} />
+    <View
+      className={clsx(CARD_CLASS, className)}
+      style={[SHADOWS.card, style]}
+      {...props}
+    />
   );
 }
 
-export function TouchableCard({ className, style, ...props }: TouchableProps): ReactElement {
+export function TouchableCard({
+  className,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   return (
-    <Touchable className={clsx(CARD_CLASS, className)} style={[SHADOWS.card, style]} {...props} />
+    <Touchable
+      className={clsx(CARD_CLASS, className)}
+      style={[SHADOWS.card, style]}
+      {...props}
+    />
   );
 }

@@ -12,6 +12,7 @@ interface Props {
   isSelected?: boolean;
   role?: 'radio' | 'checkbox' | 'button';
   icon?: IconName;
+  trailingIcon?: IconName;
   leading?: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function Chip({
   isSelected = false,
   role = 'radio',
   icon,
+  trailingIcon,
   leading,
 }: Props): ReactElement {
   const color = isSelected ? 'primary-foreground' : 'foreground';
@@ -39,12 +41,20 @@ export function Chip({
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'
         )}
       >
-        {role === 'checkbox' && isSelected && <Icon name="check" size={16} color={color} />}
+        {role === 'checkbox' && isSelected && (
+          <Icon name="check" size={16} color={color} />
+        )}
         {icon && <Icon name={icon} size={16} color={color} />}
         {leading}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          className="shrink"
+        >
           {label}
         </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
       </View>
     </Touchable>
   );

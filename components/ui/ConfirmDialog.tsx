@@ -41,7 +41,12 @@ export function ConfirmDialog({
             {message}
           </Text>
           <View className="mt-3 gap-2 self-stretch">
-            <Button label={confirmLabel} variant={tone} isLoading={isLoading} onPress={onConfirm} />
+            <Button
+              label={confirmLabel}
+              variant={tone}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
             <Button label="Cancel" variant="plain" onPress={onCancel} />
           </View>
         </ScrollView>

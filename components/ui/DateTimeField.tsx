@@ -2,7 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useServices } from '@/hooks/useAppContext';
-import { formatAtOffset, getInstant, getWallClockTime } from '@/lib/domain/time';
+import {
+  formatAtOffset,
+  getInstant,
+  getWallClockTime,
+} from '@/lib/domain/time';
 import type { DateTimePickerProps } from '@/lib/services/dateTimePicker';
 
 import { Chip } from './Chip';
@@ -22,7 +26,12 @@ interface Props extends FieldProps {
   onChange: (instant: number) => void;
 }
 
-export function DateTimeField({ instant, utcOffsetMinutes, onChange, ...fieldProps }: Props): ReactElement {
+export function DateTimeField({
+  instant,
+  utcOffsetMinutes,
+  onChange,
+  ...fieldProps
+}: Props): ReactElement {
   const { DateTimePicker } = useServices();
   const [openMode, setOpenMode] = useState<Mode | null>(null);
 
@@ -50,7 +59,9 @@ export function DateTimeField({ instant, utcOffsetMinutes, onChange, ...fieldPro
           label={fieldProps.label}
           mode={openMode}
           value={new Date(getWallClockTime(instant, utcOffsetMinutes))}
-          onChange={(date) => onChange(getInstant(date.getTime(), utcOffsetMinutes))}
+          onChange={(date) =>
+            onChange(getInstant(date.getTime(), utcOffsetMinutes))
+          }
           onClose={() => setOpenMode(null)}
         />
       )}

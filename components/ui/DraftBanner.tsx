@@ -4,7 +4,11 @@ import type { FormDraft } from '@/hooks/useFormDraft';
 
 import { Banner } from './Banner';
 
-export function DraftBanner({ draft }: { draft: FormDraft }): ReactElement | null {
+export function DraftBanner({
+  draft,
+}: {
+  draft: FormDraft;
+}): ReactElement | null {
   if (draft.status !== 'restored') return null;
   return (
     <Banner

@@ -13,7 +13,13 @@ export interface FieldProps {
 }
 
 /** The label, hint and error around one form control. */
-export function Field({ label, labelAccessory, hint, error, children }: PropsWithChildren<FieldProps>): ReactElement {
+export function Field({
+  label,
+  labelAccessory,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>): ReactElement {
   return (
     <View className="gap-1.5">
       <View className="flex-row items-center justify-between gap-2">

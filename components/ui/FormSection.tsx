@@ -12,7 +12,12 @@ interface Props extends PropsWithChildren {
 export function FormSection({ title, children }: Props): ReactElement {
   return (
     <View className="gap-2">
-      <Text role="heading" variant="tag" color="muted-foreground" className="px-1 uppercase tracking-wider">
+      <Text
+        role="heading"
+        variant="tag"
+        color="muted-foreground"
+        className="px-1 uppercase tracking-wider"
+      >
         {title}
       </Text>
       <Card className="gap-4 p-4">{children}</Card>

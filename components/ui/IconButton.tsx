@@ -35,8 +35,14 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[variant === 'surface' && SHADOWS.card, isDisabled && { opacity: 0.45 }]}
-      className={clsx('h-12 w-12 items-center justify-center rounded-full', fillClass)}
+      style={[
+        variant === 'surface' && SHADOWS.card,
+        isDisabled && { opacity: 0.45 },
+      ]}
+      className={clsx(
+        'h-12 w-12 items-center justify-center rounded-full',
+        fillClass
+      )}
     >
       <Icon name={icon} size={24} color={color} />
     </Touchable>

@@ -12,7 +12,12 @@ interface Props {
 
 export function IconDisc({ icon, tone = 'primary' }: Props): ReactElement {
   return (
-    <View className={clsx('h-10 w-10 items-center justify-center rounded-full', TONE_FILL_CLASSES[tone])}>
+    <View
+      className={clsx(
+        'h-10 w-10 items-center justify-center rounded-full',
+        TONE_FILL_CLASSES[tone]
+      )}
+    >
       <Icon name={icon} size={20} color={tone} />
     </View>
   );

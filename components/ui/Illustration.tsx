@@ -20,9 +20,15 @@ export function Illustration({
   contentFit = 'contain',
 }: Props): ReactElement {
   return (
-    <View className={clsx('overflow-hidden rounded-xl bg-illustration-background', className)}>
+    <View
+      className={clsx(
+        'overflow-hidden rounded-xl bg-illustration-background',
+        className
+      )}
+    >
       <Image
         source={source}
+        recyclingKey={JSON.stringify(source)}
         accessible={label !== ''}
         accessibilityLabel={label}
         contentFit={contentFit}

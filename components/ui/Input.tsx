@@ -16,7 +16,15 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A bordered text input whose `label` is read only by screen readers. */
-export function Input({ label, icon, trailing, isInvalid = false, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  icon,
+  trailing,
+  isInvalid = false,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClass = isFocused ? 'border-primary' : 'border-border';

@@ -17,7 +17,13 @@ interface Props {
 }
 
 /** One row inside a card or sheet, which supplies the horizontal padding. */
-export function ListRow({ title, subtitle, leading, trailing, onPress }: Props): ReactElement {
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+}: Props): ReactElement {
   const content = (
     <>
       {leading}
@@ -29,13 +35,18 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: Props):
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" color="muted-foreground" />)}
+      {trailing ??
+        (onPress && <Icon name="chevron-right" color="muted-foreground" />)}
     </>
   );
 
   if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
   return (
-    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} className={ROW_CLASS}>
+    <Touchable
+      label={subtitle ? `${title}, ${subtitle}` : title}
+      onPress={onPress}
+      className={ROW_CLASS}
+    >
       {content}
     </Touchable>
   );

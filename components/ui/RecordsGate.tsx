@@ -14,7 +14,11 @@ interface Props extends PropsWithChildren {
 }
 
 /** Renders `children` once the stored records have loaded. */
-export function RecordsGate({ subject, className, children }: Props): ReactNode {
+export function RecordsGate({
+  subject,
+  className,
+  children,
+}: Props): ReactNode {
   const { status, retryLoad } = useRecordsStatus();
 
   if (status === 'loading') {

@@ -1,4 +1,9 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import {
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +19,12 @@ interface Props extends PropsWithChildren, ScreenHeaderProps {
 }
 
 /** The frame of each screen in the stack above the tabs. */
-export function Screen({ footer, isScrollable = true, children, ...headerProps }: Props): ReactElement {
+export function Screen({
+  footer,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -22,7 +32,10 @@ export function Screen({ footer, isScrollable = true, children, ...headerProps }
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
-        <ScrollContent bottomInset={footer ? 0 : insets.bottom} footerHeight={footerHeight}>
+        <ScrollContent
+          bottomInset={footer ? 0 : insets.bottom}
+          footerHeight={footerHeight}
+        >
           {children}
         </ScrollContent>
       ) : (
@@ -33,7 +46,9 @@ export function Screen({ footer, isScrollable = true, children, ...headerProps }
           <View
             className="gap-2 bg-background px-4 pt-2"
             style={{ paddingBottom: insets.bottom + 12 }}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) =>
+              setFooterHeight(event.nativeEvent.layout.height)
+            }
           >
             {footer}
           </View>

@@ -30,10 +30,17 @@ export function ScreenHeader({
           onPress={onBack}
         />
       </View>
-      <Text role="heading" variant="subheading" numberOfLines={2} className="shrink text-center">
+      <Text
+        role="heading"
+        variant="subheading"
+        numberOfLines={2}
+        className="shrink text-center"
+      >
         {title}
       </Text>
-      <View className="min-w-12 flex-1 flex-row items-center justify-end gap-2">{trailing}</View>
+      <View className="min-w-12 flex-1 flex-row items-center justify-end gap-2">
+        {trailing}
+      </View>
     </View>
   );
 }

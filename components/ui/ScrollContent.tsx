@@ -13,7 +13,11 @@ interface Props extends PropsWithChildren {
 }
 
 /** The padded, keyboard-aware scrolling body of a screen. */
-export function ScrollContent({ bottomInset, footerHeight = 0, children }: Props): ReactElement {
+export function ScrollContent({
+  bottomInset,
+  footerHeight = 0,
+  children,
+}: Props): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + KEYBOARD_GAP}

@@ -25,7 +25,12 @@ export function SearchField(props: Props): ReactElement {
       trailing={
         value !== '' && (
           <View className="-mr-3">
-            <IconButton label="Clear search" icon="close-circle" variant="plain" onPress={() => onChangeText('')} />
+            <IconButton
+              label="Clear search"
+              icon="close-circle"
+              variant="plain"
+              onPress={() => onChangeText('')}
+            />
           </View>
         )
       }

@@ -19,7 +19,11 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-full bg-surface-muted">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-full bg-surface-muted"
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -14,7 +14,13 @@ interface Props extends FieldProps {
 }
 
 /** A field that shows its value and opens a picker. */
-export function SelectField({ value, placeholder, leading, onPress, ...fieldProps }: Props): ReactElement {
+export function SelectField({
+  value,
+  placeholder,
+  leading,
+  onPress,
+  ...fieldProps
+}: Props): ReactElement {
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -26,7 +32,10 @@ export function SelectField({ value, placeholder, leading, onPress, ...fieldProp
         )}
       >
         {leading}
-        <Text color={value === null ? 'muted-foreground' : 'foreground'} className="flex-1">
+        <Text
+          color={value === null ? 'muted-foreground' : 'foreground'}
+          className="flex-1"
+        >
           {value ?? placeholder}
         </Text>
         <Icon name="chevron-down" color="muted-foreground" />

@@ -24,23 +24,43 @@ interface Props extends PropsWithChildren {
 }
 
 /** A modal bottom sheet. It is open while it is mounted. */
-export function Sheet({ title, onClose, footer, isScrollable = true, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
-          className={clsx('shrink rounded-t-3xl bg-background', !isScrollable && 'flex-1')}
-          style={{ marginTop: insets.top + 24, paddingBottom: insets.bottom + 12 }}
+          className={clsx(
+            'shrink rounded-t-3xl bg-background',
+            !isScrollable && 'flex-1'
+          )}
+          style={{
+            marginTop: insets.top + 24,
+            paddingBottom: insets.bottom + 12,
+          }}
         >
           <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
             <Text role="heading" variant="heading" className="flex-1">
               {title}
             </Text>
-            <IconButton label="Close" icon="close" variant="plain" onPress={onClose} />
+            <IconButton
+              label="Close"
+              icon="close"
+              variant="plain"
+              onPress={onClose}
+            />
           </View>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

@@ -1,6 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { Card } from './Card';
 
@@ -20,7 +25,12 @@ export function Skeleton({ label, rowCount = 4 }: Props): ReactElement {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={label} style={[{ gap: 12 }, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      style={[{ gap: 12 }, pulseStyle]}
+    >
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3 p-2.5">
           <View className="h-16 w-20 rounded-xl bg-surface-muted" />

@@ -17,7 +17,13 @@ interface Props extends PropsWithChildren {
 }
 
 /** An empty, error, offline or denied state. `children` are secondary actions. */
-export function StateView({ scene, title, message, action, children }: Props): ReactElement {
+export function StateView({
+  scene,
+  title,
+  message,
+  action,
+  children,
+}: Props): ReactElement {
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-4">
       <Image

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE } from '@/lib/theme/tokens';
+import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE } from '@/lib/theme/tokens';
 
 const VARIANT_CLASSES = {
   display: 'font-fraunces text-[40px] leading-[48px]',
@@ -42,10 +42,15 @@ export function Text({
   className,
   ...props
 }: Props): ReactElement {
+  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      className={clsx(
+        VARIANT_CLASSES[variant],
+        COLOR_CLASSES[color],
+        className
+      )}
       {...props}
     />
   );

@@ -13,9 +13,17 @@ interface Props extends Action {
 }
 
 /** A compact action at the end of a row. */
-export function TextButton({ label, onPress, color = 'primary' }: Props): ReactElement {
+export function TextButton({
+  label,
+  onPress,
+  color = 'primary',
+}: Props): ReactElement {
   return (
-    <Touchable label={label} onPress={onPress} className="min-h-12 min-w-12 items-center justify-center">
+    <Touchable
+      label={label}
+      onPress={onPress}
+      className="min-h-12 min-w-12 items-center justify-center"
+    >
       <Text variant="label" color={color}>
         {label}
       </Text>

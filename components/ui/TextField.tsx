@@ -9,14 +9,28 @@ export interface TextFieldProps extends FieldProps, InputProps {
   unit?: string;
 }
 
-export function TextField({ label, labelAccessory, hint, error, unit, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  labelAccessory,
+  hint,
+  error,
+  unit,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   return (
-    <Field label={label} labelAccessory={labelAccessory} hint={hint} error={error}>
+    <Field
+      label={label}
+      labelAccessory={labelAccessory}
+      hint={hint}
+      error={error}
+    >
       <Input
         label={label}
         accessibilityHint={unit}
         isInvalid={error !== undefined}
-        trailing={unit !== undefined && <Text color="muted-foreground">{unit}</Text>}
+        trailing={
+          unit !== undefined && <Text color="muted-foreground">{unit}</Text>
+        }
         {...inputProps}
       />
     </Field>

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
 
 import { SHADOWS } from '@/lib/theme/tokens';
 import type { ToastOptions } from '@/lib/toast';
@@ -14,7 +17,11 @@ const ICONS = {
   primary: 'information',
 } as const;
 
-function renderToast({ isVisible, props, hide }: ToastConfigParams<ToastOptions>): ReactElement | null {
+function renderToast({
+  isVisible,
+  props,
+  hide,
+}: ToastConfigParams<ToastOptions>): ReactElement | null {
   if (!isVisible) return null;
   const { tone = 'success', title, message, action } = props;
   return (

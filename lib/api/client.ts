@@ -6,7 +6,10 @@ import type { z } from 'zod';
 const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** Rejects with `TimeoutError` after `timeoutMs`. The request itself can still complete. */
-export function withTimeout<Result>(request: Promise<Result>, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<Result> {
+export function withTimeout<Result>(
+  request: Promise<Result>,
+  timeoutMs = DEFAULT_TIMEOUT_MS
+): Promise<Result> {
   return pTimeout(request, { milliseconds: timeoutMs });
 }
 

@@ -8,7 +8,10 @@ import { getInstant, instantSchema, utcOffsetMinutesSchema } from './time';
 /** Every UTC offset is a multiple of this, and a GPS timestamp lags by far less. */
 const OFFSET_STEP_MINUTES = 15;
 
-const captureTimeSchema = z.object({ instant: instantSchema, utcOffsetMinutes: utcOffsetMinutesSchema });
+const captureTimeSchema = z.object({
+  instant: instantSchema,
+  utcOffsetMinutes: utcOffsetMinutesSchema,
+});
 
 type ExifTags = Record<string, unknown>;
 
@@ -20,26 +23,35 @@ export interface PhotoMetadata {
 
 /** Parses `YYYY:MM:DD HH:mm:ss`. An empty `zone` means the device's time zone. Invalid text gives NaN. */
 function parseExifTime(text: string, zone: string): number {
-  return parseISO(text.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') + zone).getTime();
+  return parseISO(
+    text.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T') + zone
+  ).getTime();
 }
 
 /** Uses the offset tag (iOS only), else the GPS clock, else the device's time zone. */
 function parseCaptureTime(exif: ExifTags): PhotoMetadata['takenAt'] {
-  const { DateTimeOriginal, OffsetTimeOriginal, GPSDateStamp, GPSTimeStamp } = exif;
+  const { DateTimeOriginal, OffsetTimeOriginal, GPSDateStamp, GPSTimeStamp } =
+    exif;
   if (typeof DateTimeOriginal !== 'string') return null;
 
   const wallClockTime = parseExifTime(DateTimeOriginal, 'Z');
   const instantEstimates = [
-    typeof OffsetTimeOriginal === 'string' ? parseExifTime(DateTimeOriginal, OffsetTimeOriginal) : NaN,
+    typeof OffsetTimeOriginal === 'string'
+      ? parseExifTime(DateTimeOriginal, OffsetTimeOriginal)
+      : NaN,
     parseExifTime(`${GPSDateStamp} ${GPSTimeStamp}`, 'Z'),
     parseExifTime(DateTimeOriginal, ''),
   ];
 
   for (const estimate of instantEstimates) {
     const differenceMinutes = (wallClockTime - estimate) / millisecondsInMinute;
-    const utcOffsetMinutes = Math.round(differenceMinutes / OFFSET_STEP_MINUTES) * OFFSET_STEP_MINUTES;
+    const utcOffsetMinutes =
+      Math.round(differenceMinutes / OFFSET_STEP_MINUTES) * OFFSET_STEP_MINUTES;
     const instant = getInstant(wallClockTime, utcOffsetMinutes);
-    const captureTime = captureTimeSchema.safeParse({ instant, utcOffsetMinutes });
+    const captureTime = captureTimeSchema.safeParse({
+      instant,
+      utcOffsetMinutes,
+    });
     if (captureTime.success) return captureTime.data;
   }
   return null;
@@ -47,7 +59,10 @@ function parseCaptureTime(exif: ExifTags): PhotoMetadata['takenAt'] {
 
 /** iOS reports unsigned coordinates and Android signed ones. Android redacts them to 0,0. */
 function parsePosition(exif: ExifTags): Position | null {
-  const { data } = positionSchema.safeParse({ lat: exif.GPSLatitude, lon: exif.GPSLongitude });
+  const { data } = positionSchema.safeParse({
+    lat: exif.GPSLatitude,
+    lon: exif.GPSLongitude,
+  });
   if (!data || (data.lat === 0 && data.lon === 0)) return null;
   return {
     lat: exif.GPSLatitudeRef === 'S' ? -Math.abs(data.lat) : data.lat,

@@ -24,7 +24,10 @@ export function getWallClockTime(
 }
 
 /** The inverse of `getWallClockTime`. */
-export function getInstant(wallClockTime: number, utcOffsetMinutes: number): number {
+export function getInstant(
+  wallClockTime: number,
+  utcOffsetMinutes: number
+): number {
   return wallClockTime - utcOffsetMinutes * millisecondsInMinute;
 }
 

@@ -13,6 +13,7 @@ export const userProfileSchema = z.object({
   subStatus: z.enum(['none', 'active', 'grace', 'expired']).default('none'),
   subSource: z.enum(['store', 'kit']).nullable().default(null),
   subExpiresAt: instantSchema.nullable().default(null),
+  subWillRenew: z.boolean().default(false),
   freeIdsUsedMonth: z.int().min(0).default(0),
   freeIdsMonth: z.string().nullable().default(null),
 });

@@ -1,5 +1,8 @@
 import { assertImageSize, MAX_IMAGE_SIDE } from '@/lib/classifier/imageSize';
-import { parsePhotoMetadata, type PhotoMetadata } from '@/lib/domain/photoMetadata';
+import {
+  parsePhotoMetadata,
+  type PhotoMetadata,
+} from '@/lib/domain/photoMetadata';
 import type { PickedPhoto } from '@/lib/services/gallery';
 import type { ImageEditor, ImageFile } from '@/lib/services/imageEditor';
 
@@ -10,7 +13,10 @@ export interface ImportedPhoto {
 }
 
 /** Rejects when the file is not an image, or with `ImageTooSmallError`. */
-export async function importPhoto(imageEditor: ImageEditor, { uri, exif }: PickedPhoto): Promise<ImportedPhoto> {
+export async function importPhoto(
+  imageEditor: ImageEditor,
+  { uri, exif }: PickedPhoto
+): Promise<ImportedPhoto> {
   const image = await imageEditor.normalizeImage(uri, MAX_IMAGE_SIDE);
   assertImageSize(image);
   return { image, metadata: exif && parsePhotoMetadata(exif) };

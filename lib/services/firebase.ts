@@ -1,7 +1,14 @@
 import type { FirebaseApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import {
+  getFirestore,
+  setLogLevel,
+  type Firestore,
+} from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
+
+// Firestore's warnings print the whole failed request, with its positions and notes.
+setLogLevel('error');
 
 export interface FirebaseConnection {
   auth: Auth;
@@ -11,7 +18,10 @@ export interface FirebaseConnection {
   functionsUrl: string;
 }
 
-export function createFirebaseConnection(app: FirebaseApp, persistence: Persistence): FirebaseConnection {
+export function createFirebaseConnection(
+  app: FirebaseApp,
+  persistence: Persistence
+): FirebaseConnection {
   const auth = initializeAuth(app, { persistence });
   const functions = getFunctions(app);
   return {

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -11,9 +12,11 @@ import type { LocationProvider } from './location';
 import type { MediaStore } from './mediaStore';
 import type { ModelRuntime } from './modelRuntime';
 import type { Sharing } from './sharing';
+import type { SignInProvider } from './signInProvider';
 
 /** Every boundary of the app. An entry point supplies the implementations. */
 export interface Services {
+  billing: Billing;
   camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
@@ -28,5 +31,6 @@ export interface Services {
   mediaStore: MediaStore;
   modelRuntime: ModelRuntime;
   sharing: Sharing;
+  signInProvider: SignInProvider;
   storage: KeyValueStorage;
 }

@@ -77,4 +77,23 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** The largest text styles grow less, as the system's own do. */
+export const MAX_TITLE_FONT_SCALE = 1.3;
 export const SCREEN_PADDING = 16;
+
+/** The swatch of each body color. */
+export const BODY_COLOR_SWATCHES = {
+  olive: '#77803A',
+  green: '#4F9445',
+  brown: '#70492A',
+  rust: '#A9512A',
+  tan: '#C7A46F',
+  cream: '#F0E5C0',
+  yellow: '#E9C63F',
+  orange: '#EA832B',
+  red: '#BE2F2A',
+  pink: '#EE98A5',
+  gray: '#8E9499',
+  black: '#1F2224',
+  blue: '#3D8FD1',
+};

@@ -1,4 +1,6 @@
-import NativePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import NativePicker, {
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -6,14 +8,22 @@ import useLatestCallback from 'use-latest-callback';
 import type { DateTimePickerProps } from '../dateTimePicker';
 
 /** A dialog on Android, and inline wheels on iOS. */
-export function DeviceDateTimePicker({ label, mode, value, onChange, onClose }: DateTimePickerProps): ReactElement {
+export function DeviceDateTimePicker({
+  label,
+  mode,
+  value,
+  onChange,
+  onClose,
+}: DateTimePickerProps): ReactElement {
   const isDialog = Platform.OS === 'android';
 
   // The Android dialog resets to `value` whenever this callback's identity changes.
-  const handleChange = useLatestCallback((event: DateTimePickerEvent, date?: Date): void => {
-    if (isDialog) onClose();
-    if (event.type === 'set' && date) onChange(date);
-  });
+  const handleChange = useLatestCallback(
+    (event: DateTimePickerEvent, date?: Date): void => {
+      if (isDialog) onClose();
+      if (event.type === 'set' && date) onChange(date);
+    }
+  );
 
   return (
     <NativePicker

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createMediaStore } from '@/lib/api/media';
 
 import { systemClock } from '../clock';
+import { createBilling } from '../createBilling';
 import type { FirebaseConnection } from '../firebase';
 import type { Services } from '../services';
 import { deviceCamera } from './deviceCamera';
@@ -14,10 +15,13 @@ import { deviceImageEditor } from './deviceImageEditor';
 import { deviceLocation } from './deviceLocation';
 import { deviceModelRuntime } from './deviceModelRuntime';
 import { deviceSharing } from './deviceSharing';
+import { deviceSignInProvider } from './deviceSignInProvider';
+import { deviceStorefront } from './deviceStorefront';
 import { getBundledModelUri } from './getBundledModelUri';
 
 export function createDeviceServices(firebase: FirebaseConnection): Services {
   return {
+    billing: createBilling(firebase.functions, systemClock, deviceStorefront),
     camera: deviceCamera,
     clock: systemClock,
     connectivity: deviceConnectivity,
@@ -31,6 +35,7 @@ export function createDeviceServices(firebase: FirebaseConnection): Services {
     mediaStore: createMediaStore(firebase.functions),
     modelRuntime: deviceModelRuntime,
     sharing: deviceSharing,
+    signInProvider: deviceSignInProvider,
     storage: AsyncStorage,
   };
 }

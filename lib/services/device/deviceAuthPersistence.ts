@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
-export const deviceAuthPersistence: Persistence = getReactNativePersistence(AsyncStorage);
+export const deviceAuthPersistence: Persistence =
+  getReactNativePersistence(AsyncStorage);

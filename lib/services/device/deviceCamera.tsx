@@ -4,7 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Camera, CameraPreviewProps } from '../camera';
 
-function DeviceCameraPreview({ ref, zoom, isTorchOn, onReady, onError }: CameraPreviewProps): ReactElement {
+function DeviceCameraPreview({
+  ref,
+  zoom,
+  isTorchOn,
+  onReady,
+  onError,
+}: CameraPreviewProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
 
   useImperativeHandle(ref, () => ({
@@ -28,7 +34,9 @@ function DeviceCameraPreview({ ref, zoom, isTorchOn, onReady, onError }: CameraP
 }
 
 export const deviceCamera: Camera = {
-  hasPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).granted,
-  requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).granted,
+  hasPermission: async () =>
+    (await ExpoCamera.getCameraPermissionsAsync()).granted,
+  requestPermission: async () =>
+    (await ExpoCamera.requestCameraPermissionsAsync()).granted,
   Preview: DeviceCameraPreview,
 };

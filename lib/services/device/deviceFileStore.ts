@@ -15,7 +15,10 @@ export const deviceFileStore: FileStore = {
     temporaryFile.write(bytes);
 
     const destination = new File(Paths.document, path);
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    destination.parentDirectory.create({
+      intermediates: true,
+      idempotent: true,
+    });
     findFile(path)?.delete();
     temporaryFile.move(destination);
   },

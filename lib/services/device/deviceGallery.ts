@@ -1,4 +1,8 @@
-import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 
 import type { Gallery, PickedPhoto } from '../gallery';
 
@@ -10,7 +14,9 @@ function getPickedPhoto(result: ImagePickerResult): PickedPhoto | null {
 
 export const deviceGallery: Gallery = {
   async pickPhoto() {
-    return getPickedPhoto(await launchImageLibraryAsync({ mediaTypes: 'images', exif: true }));
+    return getPickedPhoto(
+      await launchImageLibraryAsync({ mediaTypes: 'images', exif: true })
+    );
   },
 
   async getPendingPhoto() {

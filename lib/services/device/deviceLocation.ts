@@ -10,7 +10,8 @@ import type { LocationProvider } from '../location';
 export const deviceLocation: LocationProvider = {
   hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
 
-  requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
+  requestPermission: async () =>
+    (await requestForegroundPermissionsAsync()).granted,
 
   async watchPosition(listener) {
     const subscription = await watchPositionAsync(

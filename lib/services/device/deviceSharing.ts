@@ -9,7 +9,10 @@ export const deviceSharing: Sharing = {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
     file.write(json);
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    await shareAsync(file.uri, {
+      mimeType: 'application/json',
+      UTI: 'public.json',
+    });
   },
 
   async shareText(text) {

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { SaveHatchButton } from '@/components/hatches/SaveHatchButton';
+import { Button } from '@/components/ui/Button';
+import { RecordsGate } from '@/components/ui/RecordsGate';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useFlyInventory } from '@/hooks/useFlyInventory';
+import { useIdentification } from '@/hooks/useIdentification';
+import { useIdentifyState } from '@/hooks/useIdentifyFlow';
+import { matchFlies, type MatchQuery } from '@/lib/domain/matching/matchFlies';
+
+import { MatchChips } from './MatchChips';
+import { MatchedFlies } from './MatchedFlies';
+import { MatchSummary } from './MatchSummary';
+import { NoTakeSuggestions } from './NoTakeSuggestions';
+import { RigCard } from './RigCard';
+
+export function MatchScreen({
+  initialQuery,
+}: {
+  initialQuery: MatchQuery;
+}): ReactElement {
+  const catalog = useCatalog();
+  const inventory = useFlyInventory();
+  const [chosenQuery, setChosenQuery] = useState(initialQuery);
+  const query = chosenQuery;
+  const identification = useIdentification(query);
+  const { photo } = useIdentifyState();
+
+  const result = matchFlies(catalog, inventory, query);
+  const { presentation } = result;
+  const topFly = result.flies[0].fly;
+
+  return (
+    <Screen
+      title="Your match"
+      footer={
+        <SaveHatchButton
+          identification={identification}
+          photo={photo}
+          riseType={query.riseType}
+          result={result}
+        />
+      }
+    >
+      <MatchSummary observation={query} hatchName={undefined} result={result} />
+      <MatchChips
+        query={query}
+        onChange={(changes) => setChosenQuery({ ...chosenQuery, ...changes })}
+      />
+      <RecordsGate subject="your fly box">
+        <MatchedFlies flies={result.flies} />
+        <Section title="How to rig it">
+          <RigCard fly={topFly} presentation={presentation} />
+        </Section>
+        <Button
+          label="Log a catch"
+          icon="fish"
+          variant="secondary"
+          onPress={() =>
+            router.push({
+              pathname: '/catches/new',
+              params: { flyId: topFly.id, presentation },
+            })
+          }
+        />
+        <NoTakeSuggestions query={query} />
+      </RecordsGate>
+    </Screen>
+  );
+}

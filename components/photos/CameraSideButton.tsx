@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { Action } from '@/components/ui/TextButton';
+import { Touchable } from '@/components/ui/Touchable';
+
+export function CameraSideButton({
+  label,
+  icon,
+  onPress,
+}: Action & { icon: IconName }): ReactElement {
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      className="items-center gap-1 py-2"
+    >
+      <Icon name={icon} size={28} color="white" />
+      <Text variant="tag" color="white" className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

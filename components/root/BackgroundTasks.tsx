@@ -1,0 +1,15 @@
+import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
+import { useModelUpdates } from '@/hooks/useModelUpdates';
+import { useGalleryRecovery } from '@/hooks/usePhotoImport';
+import { useSubscriptionLifecycle } from '@/hooks/useSubscriptionLifecycle';
+import { useSyncLifecycle } from '@/hooks/useSyncLifecycle';
+
+/** Runs the work that continues whichever screen is mounted. */
+export function BackgroundTasks(): null {
+  useAccountLifecycle();
+  useSyncLifecycle();
+  useModelUpdates();
+  useGalleryRecovery();
+  useSubscriptionLifecycle();
+  return null;
+}

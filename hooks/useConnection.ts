@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useStores } from './useAppContext';
+
+export function useIsOnline(): boolean {
+  return useStore(useStores().connection, (state) => state.isOnline);
+}
