@@ -9,16 +9,23 @@ const REQUIRED_VARIABLES = [
 function assertRequiredVariables(environment: NodeJS.ProcessEnv): void {
   const missingNames = REQUIRED_VARIABLES.filter((name) => !environment[name]);
   if (missingNames.length > 0) {
-    throw new Error(`Missing environment variables: ${missingNames.join(', ')}. See .env.example.`);
+    throw new Error(
+      `Missing environment variables: ${missingNames.join(', ')}. See .env.example.`
+    );
   }
 }
 
 /** Adds the settings from the environment to app.json. */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+export default function createConfig({
+  config,
+}: ConfigContext): Partial<ExpoConfig> {
   assertRequiredVariables(process.env);
   const mapsOptions = {
     iosGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_KEY,
     androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_KEY,
   };
-  return { ...config, plugins: [...(config.plugins ?? []), ['react-native-maps', mapsOptions]] };
+  return {
+    ...config,
+    plugins: [...(config.plugins ?? []), ['react-native-maps', mapsOptions]],
+  };
 }

@@ -11,7 +11,6 @@ module.exports = function createMetroConfig(projectRoot) {
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
-    configPath: path.join(__dirname, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

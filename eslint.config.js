@@ -2,14 +2,23 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const LAYERS = ['app', 'components', 'hooks', 'lib'];
-const PRODUCTION_FILES = ['index.ts', `{${LAYERS},functions/src}/**/*.{ts,tsx}`];
+const PRODUCTION_FILES = [
+  'index.ts',
+  `{${LAYERS},functions/src}/**/*.{ts,tsx}`,
+];
 
 /** Each layer imports only from the layers after it, and production code never from dev/. */
 const IMPORT_ZONES = [
-  ...LAYERS.slice(1).map((layer, index) => ({ target: layer, from: LAYERS.slice(0, index + 1) })),
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: LAYERS.slice(0, index + 1),
+  })),
   { target: 'lib/domain', from: 'lib', except: ['domain'] },
   { target: [...LAYERS, 'index.ts'], from: ['functions', 'tools'] },
-  { target: [...LAYERS, 'index.ts', 'functions', 'tools'], from: ['dev', 'tests', 'benchmarks'] },
+  {
+    target: [...LAYERS, 'index.ts', 'functions', 'tools'],
+    from: ['dev', 'tests', 'benchmarks'],
+  },
 ];
 
 module.exports = defineConfig([
@@ -37,7 +46,10 @@ module.exports = defineConfig([
     ignores: ['tests/**'],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
     rules: {
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
     },
@@ -51,16 +63,28 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': [
         'error',
-        ...['RelativeTimeFormat', 'PluralRules', 'ListFormat', 'Segmenter', 'toSorted', 'groupBy', 'withResolvers'].map(
-          (property) => ({ property, message: 'Hermes does not implement it.' })
-        ),
+        ...[
+          'RelativeTimeFormat',
+          'PluralRules',
+          'ListFormat',
+          'Segmenter',
+          'toSorted',
+          'groupBy',
+          'withResolvers',
+        ].map((property) => ({
+          property,
+          message: 'Hermes does not implement it.',
+        })),
       ],
     },
   },
   {
     files: ['lib/domain/**'],
     rules: {
-      'no-restricted-imports': ['error', { patterns: [{ regex: '^@?(react|expo|firebase)' }] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^@?(react|expo|firebase)' }] },
+      ],
     },
   },
 ]);

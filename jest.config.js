@@ -1,10 +1,14 @@
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 const ROOT_ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
-const IGNORED_DIRECTORIES = ['<rootDir>/.cache', '<rootDir>/(dev/|functions/)?dist'];
+const IGNORED_DIRECTORIES = [
+  '<rootDir>/.cache',
+  '<rootDir>/(dev/|functions/)?dist',
+];
 
 /** Packages that publish only ES modules. */
-const ESM_PACKAGES = 'p-limit|p-timeout|yocto-queue|supercluster|kdbush|d3-|internmap|@litertjs/[^/]+/dist';
+const ESM_PACKAGES =
+  'p-limit|p-timeout|yocto-queue|supercluster|kdbush|d3-|internmap|@litertjs/[^/]+/dist';
 /** Packages whose React Native build needs Babel. */
 const NATIVE_PACKAGES =
   '@?react-native|@?expo|@react-navigation|@?firebase|@gorhom|@shopify|nativewind|standard-navigation|uuid';
@@ -22,7 +26,11 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
-function createPhoneProject(displayName, testMatch, { watchPlugins, ...preset }) {
+function createPhoneProject(
+  displayName,
+  testMatch,
+  { watchPlugins, ...preset }
+) {
   return {
     ...preset,
     preset: 'jest-expo',
@@ -44,16 +52,25 @@ function createPhoneProject(displayName, testMatch, { watchPlugins, ...preset })
   };
 }
 
-const PHONE_TESTS = ['<rootDir>/tests/{acceptance,device,screens}/**/*.test.{ts,tsx}'];
+const PHONE_TESTS = [
+  '<rootDir>/tests/{acceptance,device,screens}/**/*.test.{ts,tsx}',
+];
 
 module.exports = {
   testTimeout: 180_000,
   workerIdleMemoryLimit: '2GB',
+  // The Firebase clients and the query cache keep timers running.
+  forceExit: true,
   projects: [
     createNodeProject('unit', ['<rootDir>/tests/unit/**/*.test.ts']),
     createNodeProject('server', ['<rootDir>/tests/server/**/*.test.ts']),
+    createNodeProject('release', ['<rootDir>/tests/release/**/*.test.ts']),
     createNodeProject('recorded', ['<rootDir>/tests/recorded/**/*.test.ts']),
-    createPhoneProject('recorded-screens', ['<rootDir>/tests/recorded/**/*.test.tsx'], getIOSPreset()),
+    createPhoneProject(
+      'recorded-screens',
+      ['<rootDir>/tests/recorded/**/*.test.tsx'],
+      getIOSPreset()
+    ),
     createPhoneProject('ios', PHONE_TESTS, getIOSPreset()),
     createPhoneProject('android', PHONE_TESTS, getAndroidPreset()),
   ],

@@ -31,6 +31,10 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
     { name: 'screenshots', testDir: 'tests/screenshots' },
-    { name: 'benchmarks', testDir: 'benchmarks/browser', testMatch: '*.bench.ts' },
+    {
+      name: 'benchmarks',
+      testDir: 'benchmarks/browser',
+      testMatch: '*.bench.ts',
+    },
   ],
 });

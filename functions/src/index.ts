@@ -1,0 +1,6 @@
+export * from './account';
+export * from './feeds';
+export * from './media';
+export * from './secondOpinion';
+export * from './signIn';
+export * from './subscriptions';
