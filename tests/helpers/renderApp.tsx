@@ -1,0 +1,58 @@
+import {
+  act,
+  fireEvent,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+
+import { AppRoot } from '@/components/root/AppRoot';
+import { BackgroundTasks } from '@/components/root/BackgroundTasks';
+import { seedScenario, type Scenario } from '@/dev/scenario';
+import type { Services } from '@/lib/services/services';
+
+import { createTestServices } from './createTestServices';
+
+interface Options extends Scenario {
+  /** Replaces some of the default test services. */
+  services?: Partial<Services>;
+}
+
+async function launchApp(services, path) {
+  await renderAsync(<AppRoot services={services} initialPath={path} />);
+  await waitFor(() => screen.UNSAFE_getByType(BackgroundTasks));
+}
+
+/** Launches the whole app at `path`, on a new device. */
+export async function renderApp(path = '/', options: Options = {}) {
+  const services = { ...createTestServices(options), ...options.services };
+  await seedScenario(services, options);
+  await launchApp(services, path);
+
+  return {
+    services,
+    userId: services.firebase.auth.currentUser?.uid,
+    setOnline: (isOnline) =>
+      act(async () => services.connectivity.setConnection({ isOnline })),
+    /** Launches again with the same storage and files. */
+    async restartApp(restartPath = '/') {
+      await screen.unmountAsync();
+      await launchApp(services, restartPath);
+    },
+  };
+}
+
+/** Waits until a control is enabled, then presses it. */
+export async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}

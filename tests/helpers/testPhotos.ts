@@ -1,0 +1,21 @@
+import sharp from 'sharp';
+
+import { BRAND_COLORS } from '@/lib/theme/tokens';
+
+export const NYMPH_ILLUSTRATION_PATH =
+  'assets/illustrations/insects/mayfly-nymph.webp';
+
+/** Returns a sharp pipeline for the app's own mayfly nymph, which stands in for a photo. */
+export function loadNymphPhoto() {
+  return sharp(NYMPH_ILLUSTRATION_PATH)
+    .flatten({ background: BRAND_COLORS['illustration-background'] })
+    .jpeg();
+}
+
+export function loadBlurredPhoto() {
+  return loadNymphPhoto().blur(40);
+}
+
+export async function createDataUri(photo) {
+  return `data:image/jpeg;base64,${(await photo.toBuffer()).toString('base64')}`;
+}
