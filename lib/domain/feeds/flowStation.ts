@@ -62,3 +62,16 @@ export const flowStationsResponseSchema = z.object({
   staleCellIds: z.array(z.string()),
 });
 export type FlowStationsResponse = z.infer<typeof flowStationsResponseSchema>;
+
+/** Identifies the station chosen for a water. */
+export type FlowStationChoice = Pick<FlowStation, 'id' | 'name'>;
+
+export function hasFlowSensor({
+  flowCfs,
+  flowMissingReason,
+}: FlowStation): boolean {
+  return (
+    flowCfs !== null ||
+    (flowMissingReason !== null && flowMissingReason !== 'discontinued')
+  );
+}
