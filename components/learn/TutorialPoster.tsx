@@ -14,5 +14,10 @@ interface Props {
 }
 
 export function TutorialPoster({ tutorialId, className }: Props): ReactElement {
-  return <Illustration source={TUTORIAL_POSTERS[tutorialId] ?? DEFAULT_POSTER} className={className} />;
+  return (
+    <Illustration
+      source={TUTORIAL_POSTERS[tutorialId] ?? DEFAULT_POSTER}
+      className={className}
+    />
+  );
 }

@@ -13,7 +13,11 @@ interface Props {
   subtitle: string;
 }
 
-export function TutorialRow({ tutorialId, title, subtitle }: Props): ReactElement | null {
+export function TutorialRow({
+  tutorialId,
+  title,
+  subtitle,
+}: Props): ReactElement | null {
   const tutorial = useTutorial(tutorialId);
   if (!tutorial) return null;
   return (

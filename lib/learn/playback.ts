@@ -13,16 +13,30 @@ export interface PlaybackPosition {
 }
 
 /** A locked tutorial always withholds at least its last step. */
-export function getPlayableStepCount({ steps }: Tutorial, isLocked: boolean): number {
-  return isLocked ? Math.min(PREVIEW_STEP_COUNT, steps.length - 1) : steps.length;
+export function getPlayableStepCount(
+  { steps }: Tutorial,
+  isLocked: boolean
+): number {
+  return isLocked
+    ? Math.min(PREVIEW_STEP_COUNT, steps.length - 1)
+    : steps.length;
 }
 
-export function getPlaybackPosition({ steps, stepDurationSeconds }: Tutorial, timeSeconds: number): PlaybackPosition {
-  const elapsedSteps = Math.max(0, timeSeconds + SEEK_TOLERANCE_SECONDS) / stepDurationSeconds;
+export function getPlaybackPosition(
+  { steps, stepDurationSeconds }: Tutorial,
+  timeSeconds: number
+): PlaybackPosition {
+  const elapsedSteps =
+    Math.max(0, timeSeconds + SEEK_TOLERANCE_SECONDS) / stepDurationSeconds;
   const stepIndex = Math.min(Math.floor(elapsedSteps), steps.length - 1);
   return { stepIndex, progress: Math.min(1, elapsedSteps - stepIndex) };
 }
 
-export function hasCompletedStep(position: PlaybackPosition, stepIndex: number): boolean {
-  return position.stepIndex + position.progress >= stepIndex + STEP_COMPLETE_PROGRESS;
+export function hasCompletedStep(
+  position: PlaybackPosition,
+  stepIndex: number
+): boolean {
+  return (
+    position.stepIndex + position.progress >= stepIndex + STEP_COMPLETE_PROGRESS
+  );
 }

@@ -5,7 +5,10 @@ export function getVideoPath(sha256: string): string {
   return `videos/${sha256}.mp4`;
 }
 
-export async function downloadVideo({ files, firebase }: Pick<Services, 'files' | 'firebase'>, sha256: string): Promise<void> {
+export async function downloadVideo(
+  { files, firebase }: Pick<Services, 'files' | 'firebase'>,
+  sha256: string
+): Promise<void> {
   const bytes = await downloadAsset(firebase.firestore, sha256);
   const path = getVideoPath(sha256);
   try {

@@ -20,25 +20,39 @@ const POSTER_SIZE = 540;
 const ANIMATION_IDS = Object.keys(ANIMATIONS);
 
 function listFileNames(extension: string): Record<string, string> {
-  return Object.fromEntries(ANIMATION_IDS.map((id) => [id, `${id}.${extension}`]));
+  return Object.fromEntries(
+    ANIMATION_IDS.map((id) => [id, `${id}.${extension}`])
+  );
 }
 
 async function renderPosters(): Promise<void> {
   for (const [id, animation] of Object.entries(ANIMATIONS)) {
     const svg = await embedSprites(animation.drawPoster());
-    await writeWebp(svg, POSTER_SIZE, path.join(POSTER_DIRECTORY, `${id}.webp`));
+    await writeWebp(
+      svg,
+      POSTER_SIZE,
+      path.join(POSTER_DIRECTORY, `${id}.webp`)
+    );
   }
-  await writeAssetIndex(POSTER_DIRECTORY, { TUTORIAL_POSTERS: listFileNames('webp') });
+  await writeAssetIndex(POSTER_DIRECTORY, {
+    TUTORIAL_POSTERS: listFileNames('webp'),
+  });
 }
 
 async function renderVideos(ids: string[]): Promise<void> {
   for (const id of ids) {
     const tutorial = tutorials.find((candidate) => candidate.id === id);
     if (!tutorial) throw new Error(`Unknown tutorial ID "${id}"`);
-    await encodeVideo(ANIMATIONS[id], tutorial.stepDurationSeconds, path.join(VIDEO_DIRECTORY, `${id}.mp4`));
+    await encodeVideo(
+      ANIMATIONS[id],
+      tutorial.stepDurationSeconds,
+      path.join(VIDEO_DIRECTORY, `${id}.mp4`)
+    );
     console.log(`Rendered ${id}`);
   }
-  await writeAssetIndex(VIDEO_DIRECTORY, { TUTORIAL_VIDEOS: listFileNames('mp4') });
+  await writeAssetIndex(VIDEO_DIRECTORY, {
+    TUTORIAL_VIDEOS: listFileNames('mp4'),
+  });
 }
 
 async function renderTutorials(requestedIds: string[]): Promise<void> {

@@ -23,10 +23,11 @@ export const tutorialSchema = z.object({
 export type Tutorial = z.infer<typeof tutorialSchema>;
 
 type TutorialMedia =
-  | { kind: 'bundled'; videoId: string }
-  | { kind: 'asset'; sha256: string };
+  { kind: 'bundled'; videoId: string } | { kind: 'asset'; sha256: string };
 
 export function parseMediaUrl(mediaUrl: string): TutorialMedia {
   const [scheme, key] = mediaUrl.split(':');
-  return scheme === 'asset' ? { kind: 'asset', sha256: key } : { kind: 'bundled', videoId: key };
+  return scheme === 'asset'
+    ? { kind: 'asset', sha256: key }
+    : { kind: 'bundled', videoId: key };
 }
