@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { FlyPicture } from '@/components/flies/FlyPicture';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
@@ -52,7 +53,11 @@ export function PendingItemCard({ item, pendingCause }: Props): ReactElement {
 
   return (
     <Card className="mb-2.5 flex-row items-center gap-3 p-2.5">
-      <Illustration source={illustration} className="h-16 w-20" />
+      {'owner' in record ? (
+        <FlyPicture fly={record} className="h-16 w-20" />
+      ) : (
+        <Illustration source={illustration} className="h-16 w-20" />
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="label" numberOfLines={2}>
           {title}

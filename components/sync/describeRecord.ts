@@ -51,7 +51,14 @@ function describeContent(
     };
   }
   if ('species' in record) {
-    return { title: record.species, illustration: FISH_ILLUSTRATIONS.other };
+    const fishId = record.species.toLowerCase().replace(' ', '-');
+    return {
+      title: record.species,
+      illustration:
+        FISH_ILLUSTRATIONS[
+          Object.hasOwn(FISH_ILLUSTRATIONS, fishId) ? fishId : 'other'
+        ],
+    };
   }
   if ('row' in record)
     return { title: `Row ${record.row}, slot ${record.col}` };

@@ -5,7 +5,7 @@ import { formatCount } from '@/lib/domain/formatCount';
 import type { SyncFailure } from '@/lib/storage/storedValues';
 
 export interface SyncSummary {
-  scene: 'synced' | 'offline' | 'error';
+  scene: 'synced' | 'empty-water' | 'offline' | 'error';
   title: string;
   message: string;
   /** The cause that each pending row shows. */
@@ -35,7 +35,7 @@ const FAILURE_SUMMARIES: Record<SyncFailure, SyncSummary> = {
 };
 
 const SIGNED_OUT_SUMMARY: SyncSummary = {
-  scene: 'offline',
+  scene: 'empty-water',
   title: 'Sync is off',
   message: 'Sign in to back up your journal and see it on your other phones.',
   pendingCause: 'Only on this phone',
@@ -64,7 +64,7 @@ function getProgressSummary({
   }
   if (pendingCount > 0 || lastSyncedAt === null) {
     return {
-      scene: 'synced',
+      scene: 'empty-water',
       title: 'Syncing your journal',
       message: 'You can keep using Riseform while this finishes.',
     };

@@ -1,41 +1,50 @@
 import type { CollectionName } from '@/lib/domain/records/collections';
+import type { PullCursor } from '@/lib/storage/storedValues';
 
-import { mergeRemoteRecord } from './mergeRemoteRecord';
-import { PULL_PAGE_SIZE } from './remoteRecords';
-import type { SyncContext } from './syncContext';
 import { waitForAll } from './concurrency';
+import { mergeRemoteRecord } from './mergeRemoteRecord';
+import { PULL_PAGE_SIZE, type RemoteChange } from './remoteRecords';
+import type { SyncContext } from './syncContext';
 
-/** Resolves to the number of documents in the page. */
-async function pullPage(
-  context: SyncContext,
-  collection: CollectionName
-): Promise<number> {
-  const { remoteRecords, userId, partition } = context;
-  const page = await remoteRecords.readChanges(
-    userId,
-    collection,
-    partition.cursors.get(collection)
-  );
-  if (page.length === 0) return 0;
+/**
+ * `syncedAt` is assigned before a write commits, so when two devices push at
+ * once, a document can become visible behind the cursor. A pull that finds
+ * changes therefore reads this interval before the cursor again.
+ */
+const CURSOR_OVERLAP_SECONDS = 5;
 
-  // The cursor is committed with its page, so an interrupted pull skips nothing.
-  await context.runTransaction(() => [
-    ...page.flatMap(({ cursor, fields }) =>
-      mergeRemoteRecord(partition, { collection, id: cursor.id }, fields)
-    ),
-    { type: 'setCursor', collection, cursor: page[page.length - 1].cursor },
-  ]);
-  return page.length;
+function rewindCursor(cursor: PullCursor): PullCursor {
+  return { ...cursor, seconds: cursor.seconds - CURSOR_OVERLAP_SECONDS };
 }
 
 async function pullCollection(
-  context: SyncContext,
+  { remoteRecords, userId, partition, runTransaction }: SyncContext,
   collection: CollectionName
 ): Promise<void> {
-  let documentCount: number;
-  do {
-    documentCount = await pullPage(context, collection);
-  } while (documentCount === PULL_PAGE_SIZE);
+  function readPage(cursor: PullCursor | undefined): Promise<RemoteChange[]> {
+    return remoteRecords.readChanges(userId, collection, cursor);
+  }
+
+  /** The cursor is committed with its page, so an interrupted pull skips nothing. */
+  function commitPage(page: RemoteChange[], cursor: PullCursor): Promise<void> {
+    return runTransaction(() => [
+      ...page.flatMap(({ cursor: { id }, fields }) =>
+        mergeRemoteRecord(partition, { collection, id }, fields)
+      ),
+      { type: 'setCursor', collection, cursor },
+    ]);
+  }
+
+  const storedCursor = partition.cursors.get(collection);
+  let page = await readPage(storedCursor);
+  if (storedCursor && page.length > 0) {
+    await commitPage(await readPage(rewindCursor(storedCursor)), storedCursor);
+  }
+  while (page.length > 0) {
+    const { cursor } = page[page.length - 1];
+    await commitPage(page, cursor);
+    page = page.length === PULL_PAGE_SIZE ? await readPage(cursor) : [];
+  }
 }
 
 /** Merges each document of `collections` that was written after the stored cursor. */

@@ -117,11 +117,14 @@ describe('the state of the account', () => {
   });
 });
 
-it('denies the owner any other subcollection', async () => {
-  const reference = connectAs(OWNER_ID).doc(
-    `users/${OWNER_ID}/rateLimits/${id}`
-  );
+it.each(['kitGrants', 'rateLimits'])(
+  'denies the owner the server-only subcollection %s',
+  async (collection) => {
+    const reference = connectAs(OWNER_ID).doc(
+      `users/${OWNER_ID}/${collection}/${id}`
+    );
 
-  await assertFails(reference.get());
-  await assertFails(reference.set(createTombstoneDocument(id)));
-});
+    await assertFails(reference.get());
+    await assertFails(reference.set(createTombstoneDocument(id)));
+  }
+);

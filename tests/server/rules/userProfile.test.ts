@@ -11,6 +11,8 @@ const SERVER_FIELDS = Object.entries({
   subStatus: 'active',
   subSource: 'kit',
   subExpiresAt: Date.UTC(2100, 0),
+  subWillRenew: true,
+  storeAccountToken: 'token',
   freeIdsUsedMonth: 0,
   freeIdsMonth: '2100-01',
 });

@@ -114,6 +114,21 @@ describe('pull', () => {
     expect(pages).toEqual(Array(8).fill([]));
   });
 
+  it('recovers a document that was committed behind the cursor', async () => {
+    await device.saveCatch({ id: 'catch-2' });
+    await device.syncNow();
+    const [, laterDocument] = await server.readChanges(USER_ID, 'catches');
+    const secondDevice = await createSecondDevice(device);
+    secondDevice.getPartition().cursors.set('catches', laterDocument.cursor);
+
+    await device.saveCatch({ id: 'catch-3' });
+    await syncInOrder(device, secondDevice);
+
+    expect(secondDevice.getCatch('catch-1')).toEqual(
+      device.getCatch('catch-1')
+    );
+  });
+
   it('repeats a page that a full disk could not store', async () => {
     const secondDevice = await createSecondDevice(device);
     jest
