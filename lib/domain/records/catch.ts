@@ -15,6 +15,12 @@ import {
 export const pressureTrendSchema = z.enum(['rising', 'steady', 'falling']);
 export type PressureTrend = z.infer<typeof pressureTrendSchema>;
 
+export const PRESSURE_TREND_LABELS: Record<PressureTrend, string> = {
+  rising: 'Rising',
+  steady: 'Steady',
+  falling: 'Falling',
+};
+
 /** The fields that auto-fill writes. */
 export const conditionsSchema = z.object({
   weather: nameSchema.nullable(),
@@ -49,7 +55,7 @@ export const catchSchema = baseRecordSchema.extend({
   flyHookSize: hookSizeSchema.nullable(),
   presentation: presentationSchema.nullable(),
   note: noteSchema,
-  /** A condition field that has no entry is unavailable. */
+  /** A condition field with no entry awaits auto-fill. `auto` with a null value means that no reading exists. */
   fieldSources: z.partialRecord(
     conditionFieldSchema,
     z.enum(['auto', 'manual'])
@@ -58,3 +64,6 @@ export const catchSchema = baseRecordSchema.extend({
   fieldStations: z.partialRecord(conditionFieldSchema, sourceStationSchema),
 });
 export type Catch = z.infer<typeof catchSchema>;
+
+/** A catch without the fields that the record store sets. */
+export type CatchFields = Omit<Catch, 'userId' | 'updatedAt' | 'deletedAt'>;
