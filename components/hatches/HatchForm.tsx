@@ -13,9 +13,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useServices, useStores } from '@/hooks/useAppContext';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useRecord } from '@/hooks/useRecords';
+import { getChangedValues } from '@/lib/domain/getChangedValues';
 import {
   createHatchFormSchema,
-  getChangedValues,
   getHatchFormValues,
   type HatchFormValues,
 } from '@/lib/domain/journal/hatchForm';
@@ -45,7 +45,9 @@ export function HatchForm({ hatch }: { hatch: Hatch }): ReactElement {
     Math.max(clock.getNow(), defaultValues.observedAt)
   );
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
-  const draft = useFormDraft(getHatchDraftName(hatch.id), form);
+  const draft = useFormDraft(getHatchDraftName(hatch.id), form, {
+    isEditing: true,
+  });
   const { control } = form;
   const observedAt = useController({ control, name: 'observedAt' });
   const location = useController({ control, name: 'location' });

@@ -42,7 +42,7 @@ export function WaterField({
       />
       {isPickerOpen && (
         <WaterPickerSheet
-          selectedId={waterBodyId}
+          selectedId={waterName ? waterBodyId : null}
           position={position}
           onSelect={selectWater}
           onClose={() => setIsPickerOpen(false)}

@@ -5,6 +5,7 @@ import { DeleteButton } from '@/components/journal/DeleteButton';
 import { PinField } from '@/components/location/PinField';
 import { PinPickerSheet } from '@/components/location/PinPickerSheet';
 import { PinPicture } from '@/components/location/PinPicture';
+import { FlowStationField } from '@/components/stations/FlowStationField';
 import { Button } from '@/components/ui/Button';
 import { DraftBanner } from '@/components/ui/DraftBanner';
 import { FormSection } from '@/components/ui/FormSection';
@@ -31,9 +32,15 @@ export function WaterForm({ water }: { water?: WaterBody }): ReactElement {
     water ? getWaterFormValues(water) : EMPTY_WATER_FORM,
     water?.id
   );
-  const draft = useFormDraft(`water-${water?.id ?? 'new'}`, form);
+  const draft = useFormDraft(`water-${water?.id ?? 'new'}`, form, {
+    isEditing: water !== undefined,
+  });
   const { control } = form;
   const { field: position } = useController({ control, name: 'position' });
+  const { field: flowStation } = useController({
+    control,
+    name: 'flowStation',
+  });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function selectPin(pin: Pin | null): void {
@@ -79,6 +86,13 @@ export function WaterForm({ water }: { water?: WaterBody }): ReactElement {
           onPress={() => setIsPickerOpen(true)}
         />
         {position.value && <PinPicture className="h-32" />}
+      </FormSection>
+      <FormSection title="Flow and water temperature">
+        <FlowStationField
+          position={position.value}
+          value={flowStation.value}
+          onChange={flowStation.onChange}
+        />
       </FormSection>
       {water && (
         <DeleteButton

@@ -49,16 +49,3 @@ export function getHatchFormValues(
     note: hatch.note,
   };
 }
-
-export function getChangedValues(
-  initialValues: HatchFormValues,
-  values: HatchFormValues
-): Partial<HatchFormValues> {
-  const changedNames = hatchFormSchema
-    .keyof()
-    .options.filter(
-      (name) =>
-        JSON.stringify(values[name]) !== JSON.stringify(initialValues[name])
-    );
-  return Object.fromEntries(changedNames.map((name) => [name, values[name]]));
-}

@@ -1,0 +1,26 @@
+import { screen } from '@testing-library/react-native';
+
+import { RISE_LABELS } from '@/lib/domain/angling';
+
+import { enterText, pressButton, pressControl } from './renderApp';
+
+export async function rematchHatch(riseLabel) {
+  await pressButton('Re-match');
+  await pressControl('radio', new RegExp(`^${riseLabel}`));
+  await pressButton('Show my flies');
+}
+
+/** Returns the rise of each match on the hatch's screen, from the top. */
+export function getMatchHeadings() {
+  const headings = screen
+    .getAllByRole('heading')
+    .map(({ props }) => props.children);
+  return headings.filter((heading) =>
+    Object.values(RISE_LABELS).includes(heading)
+  );
+}
+
+export async function submitCoordinates(text) {
+  await enterText('Coordinates', text);
+  await pressButton('Use this pin');
+}

@@ -1,0 +1,345 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { NO_LOCATION } from '@/lib/domain/records/fields';
+import {
+  createHatchInputs,
+  createHatchLogInputs,
+} from '@/tests/helpers/factories/hatch';
+import { createWaterInput } from '@/tests/helpers/factories/waterBody';
+import {
+  getMatchHeadings,
+  rematchHatch,
+  submitCoordinates,
+} from '@/tests/helpers/hatchActions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '@/tests/helpers/renderApp';
+import {
+  failRecordWrites,
+  readStoredRecords,
+} from '@/tests/helpers/storedRecords';
+import {
+  createPhotoFields,
+  SAMPLE_TIME,
+} from '@/tests/helpers/sync/sampleRecords';
+
+const SUBSCRIBER = { login: 'subscriber', isOnline: false };
+
+function openHatch(options = {}) {
+  return renderApp('/hatches/hatch-1', {
+    ...SUBSCRIBER,
+    records: createHatchInputs(),
+    ...options,
+  });
+}
+
+async function openForm(options) {
+  const app = await openHatch(options);
+  await pressButton('Edit hatch');
+  return app;
+}
+
+async function saveChanges() {
+  await pressButton('Save changes');
+  await screen.findByRole('button', { name: 'Re-match' });
+}
+
+describe('the list', () => {
+  test('shows the newest hatch first, at its own UTC offset', async () => {
+    const laterHatch = createHatchInputs({
+      id: 'hatch-2',
+      hatch: {
+        observedAt: SAMPLE_TIME + millisecondsInHour,
+        utcOffsetMinutes: 720,
+      },
+    });
+    await renderApp('/journal', {
+      ...SUBSCRIBER,
+      records: [...createHatchInputs(), ...laterHatch],
+    });
+
+    const rows = await screen.findAllByRole('button', { name: /^Mayfly dun/ });
+
+    expect(rows[0]).toHaveTextContent(/10:30 AM/);
+    expect(rows[1]).toHaveTextContent(/3:30 PM/);
+  });
+
+  test('mounts a bounded number of rows', async () => {
+    await renderApp('/journal', {
+      ...SUBSCRIBER,
+      records: createHatchLogInputs(500),
+    });
+
+    expect((await screen.findAllByText('Mayfly dun')).length).toBeLessThan(30);
+  });
+
+  test('leads a subscriber with no hatches to Identify', async () => {
+    await renderApp('/journal', SUBSCRIBER);
+
+    await pressButton('Identify an insect');
+
+    expect(
+      await screen.findByRole('button', { name: 'Take photo' })
+    ).toBeOnTheScreen();
+  });
+
+  test('offers the subscription to a free user with no hatches', async () => {
+    await renderApp('/journal', { isOnline: false });
+
+    expect(
+      await screen.findByRole('button', { name: 'Unlock the Hatch Log' })
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the detail', () => {
+  test('shows the location offline', async () => {
+    await openHatch({ records: [...createHatchInputs(), createWaterInput()] });
+
+    for (const text of [
+      'Madison River',
+      '45.34670° N, 111.72970° W',
+      'Within 26 ft',
+    ]) {
+      expect(await screen.findByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('names a deleted custom fly', async () => {
+    const match = {
+      flyIds: ['deleted-fly'],
+      flySnapshots: [{ name: 'Olive Cripple', hookSize: 18 }],
+    };
+    await openHatch({ records: createHatchInputs({ match }) });
+
+    expect(await screen.findByText('Olive Cripple #18')).toBeOnTheScreen();
+  });
+
+  test('says when the photo has not been downloaded', async () => {
+    await openHatch({
+      records: createHatchInputs({
+        identification: createPhotoFields('photo-1'),
+      }),
+    });
+
+    expect(
+      await screen.findByText('Photo not on this phone yet')
+    ).toBeOnTheScreen();
+  });
+
+  test('hides slots after the subscription has ended', async () => {
+    await openHatch({ login: 'expired' });
+
+    await screen.findByText('1 match');
+    expect(screen.queryByText(/^Box \d/)).toBeNull();
+  });
+
+  test('keeps typed coordinates when the disk is full', async () => {
+    const { services } = await openHatch({
+      records: createHatchInputs({ hatch: NO_LOCATION }),
+    });
+    await pressButton('Set pin');
+    failRecordWrites(services);
+
+    await submitCoordinates('44.5, -110.25');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(
+      '44.5, -110.25'
+    );
+  });
+});
+
+describe('Re-match', () => {
+  test('needs a subscription', async () => {
+    await openHatch({ login: 'expired' });
+
+    await pressButton('Re-match');
+
+    expect(
+      await screen.findByRole('button', { name: 'I have a kit code' })
+    ).toBeOnTheScreen();
+  });
+
+  test('sorts first when the clock is behind the earlier match', async () => {
+    await openHatch({
+      records: createHatchInputs({
+        match: { createdAt: Date.now() + millisecondsInHour },
+      }),
+    });
+
+    await rematchHatch('Sipping');
+
+    await screen.findByText('2 matches');
+    expect(getMatchHeadings()).toEqual(['Sipping', 'Bulging']);
+  });
+});
+
+describe('editing', () => {
+  test('needs no subscription', async () => {
+    await openForm({ login: 'expired' });
+
+    await enterText('Note', ' Spinners at <dusk> ');
+    await saveChanges();
+
+    expect(screen.getByText('Spinners at <dusk>')).toBeOnTheScreen();
+  });
+
+  test('writes nothing when no field changed', async () => {
+    const { services } = await openForm();
+    const expectedHatches = await readStoredRecords(services, 'hatches');
+
+    await saveChanges();
+
+    expect(await readStoredRecords(services, 'hatches')).toEqual(
+      expectedHatches
+    );
+  });
+
+  test('clears a size that the corrected insect does not have', async () => {
+    const { services } = await openForm();
+
+    await pressButton('Insect: Mayfly dun');
+    await pressControl('radio', 'Dragonfly nymph');
+    await saveChanges();
+
+    expect(await readStoredRecords(services, 'identifications')).toMatchObject([
+      { chosenInsectId: 'dragonfly', chosenStage: 'nymph', hookSize: null },
+    ]);
+  });
+
+  test('names the insect of a hatch whose identification is missing', async () => {
+    const [, hatch] = createHatchInputs();
+    await openForm({ records: [hatch] });
+
+    await pressButton('Insect: Choose an insect');
+    await pressControl('radio', 'Scud');
+    await saveChanges();
+
+    expect(screen.getByRole('heading', { name: 'Scud' })).toBeOnTheScreen();
+  });
+
+  test('adds a photo', async () => {
+    await openForm();
+
+    await pressButton('Gallery');
+    await screen.findByRole('button', { name: 'Remove photo' });
+    await saveChanges();
+
+    expect(
+      await screen.findByRole('button', { name: 'View photo' })
+    ).toBeOnTheScreen();
+  });
+
+  test('rejects a time in the future', async () => {
+    await openForm();
+    await pressButton('Apr 18, 2026');
+
+    await act(async () =>
+      fireEvent(
+        screen.getByTestId('date-time-picker'),
+        'change',
+        new Date(Date.now() + millisecondsInDay)
+      )
+    );
+    await pressButton('Save changes');
+
+    expect(
+      await screen.findByText("That time hasn't happened yet.")
+    ).toBeOnTheScreen();
+  });
+
+  test('rejects an oversized note without truncating it', async () => {
+    const note = 'a'.repeat(4001);
+    await openForm();
+
+    await enterText('Note', note);
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/characters or fewer/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(note);
+  });
+
+  test('keeps the form when the disk is full', async () => {
+    const { services } = await openForm();
+    await enterText('Note', 'Spinners at dusk');
+    failRecordWrites(services);
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(
+      'Spinners at dusk'
+    );
+  });
+
+  test('restores the draft after a restart', async () => {
+    const { restartApp } = await openForm();
+    await enterText('Note', 'Spinners at dusk');
+
+    await restartApp('/hatches/hatch-1/edit');
+
+    expect(
+      await screen.findByDisplayValue('Spinners at dusk')
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps a pin that was set after the draft', async () => {
+    await openForm({ records: createHatchInputs({ hatch: NO_LOCATION }) });
+    await enterText('Note', 'Spinners at dusk');
+    await pressButton('Back');
+    await pressButton('Set pin');
+    await submitCoordinates('44.5, -110.25');
+    await pressButton('Edit hatch');
+    await screen.findByDisplayValue('Spinners at dusk');
+
+    await saveChanges();
+
+    expect(screen.getByText('44.50000° N, 110.25000° W')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  test('removes the matches, the identification and the photo', async () => {
+    const { services } = await openHatch({
+      records: createHatchInputs({
+        identification: createPhotoFields('photo-1'),
+      }),
+    });
+    await services.files.writeFile('photos/photo-1.jpg', Uint8Array.of(1));
+
+    await pressButton('Delete hatch');
+    await pressButton('Delete');
+
+    await screen.findByText('Hatch deleted');
+    for (const collection of ['hatches', 'matches', 'identifications']) {
+      expect(await readStoredRecords(services, collection)).toEqual([]);
+    }
+    expect(await services.files.listFiles('photos')).toEqual([]);
+  });
+
+  test('leaves the matches of other hatches', async () => {
+    const { services } = await openHatch({ records: createHatchLogInputs(2) });
+
+    await pressButton('Delete hatch');
+    await pressButton('Delete');
+
+    await screen.findByText('Hatch deleted');
+    expect(await readStoredRecords(services, 'matches')).toMatchObject([
+      { hatchId: 'hatch-2' },
+    ]);
+  });
+
+  test('can be canceled', async () => {
+    const { services } = await openHatch();
+
+    await pressButton('Delete hatch');
+    await pressButton('Cancel');
+
+    expect(await readStoredRecords(services, 'hatches')).toHaveLength(1);
+  });
+});
