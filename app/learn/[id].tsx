@@ -37,7 +37,7 @@ export default function TutorialScreen(): ReactElement {
   if (media.kind === 'asset') {
     // The server gives a paid video only to subscribers, so its preview is text.
     return isLocked ? (
-      <NoVideoScreen tutorial={tutorial} isLocked />
+      <NoVideoScreen tutorial={tutorial} reason="locked" isLocked />
     ) : (
       <DownloadedTutorialScreen tutorial={tutorial} sha256={media.sha256} />
     );

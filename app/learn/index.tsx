@@ -50,6 +50,7 @@ export default function LearnScreen(): ReactElement {
         data={tutorials.filter((tutorial) => tutorial.category === category)}
         keyExtractor={(tutorial) => tutorial.id}
         numColumns={fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1}
+        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{
           paddingHorizontal: SCREEN_PADDING - CELL_PADDING,

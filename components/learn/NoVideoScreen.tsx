@@ -13,7 +13,7 @@ import { StepList } from './StepList';
 
 const NOTICES = {
   loading: {
-    scene: 'synced',
+    scene: 'empty-water',
     title: 'Getting the animation',
     message: 'It downloads once, then plays with no signal.',
   },
@@ -33,6 +33,11 @@ const NOTICES = {
     title: "The animation won't play",
     message: 'Try again, or follow the steps below.',
   },
+  locked: {
+    scene: 'locked',
+    title: 'For subscribers',
+    message: 'Subscribe to watch the animation and read every step.',
+  },
   updateRequired: {
     scene: 'empty-search',
     title: 'Update to watch',
@@ -43,8 +48,7 @@ const NOTICES = {
 
 interface Props {
   tutorial: Tutorial;
-  /** Omitted when the lock is the only reason. */
-  reason?: keyof typeof NOTICES;
+  reason: keyof typeof NOTICES;
   isLocked?: boolean;
   onRetry?: () => void;
 }
@@ -59,21 +63,19 @@ export function NoVideoScreen({
   const colors = useColors();
   return (
     <Screen title={tutorial.title}>
-      {reason && (
-        <Card>
-          <StateView
-            {...NOTICES[reason]}
-            action={onRetry && { label: 'Try again', onPress: onRetry }}
-          >
-            {reason === 'loading' && (
-              <ActivityIndicator
-                aria-label="Downloading"
-                color={colors.primary}
-              />
-            )}
-          </StateView>
-        </Card>
-      )}
+      <Card>
+        <StateView
+          {...NOTICES[reason]}
+          action={onRetry && { label: 'Try again', onPress: onRetry }}
+        >
+          {reason === 'loading' && (
+            <ActivityIndicator
+              aria-label="Downloading"
+              color={colors.primary}
+            />
+          )}
+        </StateView>
+      </Card>
       <StepList
         title={isLocked ? 'How it starts' : 'All steps'}
         steps={tutorial.steps.slice(

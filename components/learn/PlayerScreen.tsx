@@ -1,7 +1,8 @@
 import type { VideoSource } from 'expo-video';
 import { useState, type ReactElement } from 'react';
 
-import { LockedCard } from '@/components/subscription/LockedCard';
+import { openPaywall } from '@/components/subscription/openPaywall';
+import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useTutorialPlayer } from '@/hooks/useTutorialPlayer';
 import type { Tutorial } from '@/lib/domain/catalog/tutorial';
@@ -57,7 +58,12 @@ function Player({
         isPreview={isLocked}
       />
       {isLocked ? (
-        <LockedCard feature="tutorials" />
+        <Button
+          label="Unlock all tutorials"
+          icon="lock-open-variant-outline"
+          variant="accent"
+          onPress={() => openPaywall('tutorials')}
+        />
       ) : (
         <StepList
           title="All steps"

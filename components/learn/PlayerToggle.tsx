@@ -33,8 +33,8 @@ export function PlayerToggle({
     >
       <View
         className={clsx(
-          'h-8 flex-row items-center gap-0.5 rounded-full px-2.5',
-          isOn ? 'bg-primary' : 'bg-transparent'
+          'h-8 w-14 flex-row items-center justify-center gap-0.5 rounded-full',
+          isOn ? 'bg-primary' : 'bg-surface-muted'
         )}
       >
         {isOn && <Icon name="check" size={14} color={iconColor} />}

@@ -6,7 +6,7 @@ import { useTutorialSettings } from '@/hooks/useTutorialSettings';
 import { SCREEN_PADDING } from '@/lib/theme/tokens';
 
 /** Leaves room for the step text on a short screen. */
-const MAX_HEIGHT_RATIO = 0.5;
+const MAX_HEIGHT_RATIO = 0.52;
 
 interface Props {
   player: VideoPlayer;

@@ -18,7 +18,11 @@ import { createPolyline } from '../knots/drawStrand';
 import { sampleSpline } from '../knots/spline';
 import { BLUE, ORANGE } from '../knots/strand';
 import { fadeDrawing, type Scene } from '../scenes/scene';
-import { drawKnotSprite, drawSprite, type SpriteName } from '../scenes/sprites';
+import {
+  drawCenteredSprite,
+  drawSprite,
+  type SpriteName,
+} from '../scenes/sprites';
 
 /** Draws one part of a rig. `ratio` runs from 0 to 1 as the part is added. */
 export type Part = (ratio: number) => string;
@@ -71,7 +75,7 @@ export function addKnot(
     ),
     drawCircle(position, 7, PALETTE.navy),
     drawCircle(calloutCenter, CALLOUT_RADIUS + 7, PALETTE.sand),
-    clipDrawing(outline, [drawKnotSprite(knotId, calloutCenter, 184)]),
+    clipDrawing(outline, [drawCenteredSprite(knotId, calloutCenter, 184)]),
     strokePath(outline, PALETTE.white, 8),
   ].join('');
   return (ratio) => fadeDrawing(callout, ratio);

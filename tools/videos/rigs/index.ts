@@ -1,3 +1,5 @@
+import { PALETTE } from '../../illustrations/scenes/palette';
+import { drawCircle } from '../../illustrations/scenes/svg';
 import type { Point } from '../../illustrations/shared/geometry';
 import type { Animation } from '../animation';
 import { drawBank } from '../scenes/bank';
@@ -13,6 +15,7 @@ import {
 import { createRiverScene } from '../scenes/river';
 import { animateScenes, type Scene } from '../scenes/scene';
 import { LANDSCAPES, SKIES } from '../scenes/settings';
+import { drawCenteredSprite, type SpriteName } from '../scenes/sprites';
 import {
   addFloatant,
   addFly,
@@ -28,6 +31,7 @@ const EMERGER = 'flies/klinkhammer-olive';
 const NYMPH = 'flies/pheasant-tail-brown';
 const SOFT_HACKLE = 'flies/partridge-and-orange-orange';
 const STREAMER = 'flies/woolly-bugger-olive';
+const TOP_FLY = 'flies/stimulator-orange';
 
 const TOP_FLY_EYE: Point = [500, 270];
 const TOP_FLY_BEND: Point = [284, 328];
@@ -37,9 +41,20 @@ function createFishingScene(...layers: Scene[]): Scene {
   return createRiverScene(LANDSCAPES.summer, SKIES.midday, layers);
 }
 
+/** The poster magnifies `fly`, which tells the rigs apart at thumbnail size. */
+function animateRig(fly: SpriteName, scenes: Scene[]): Animation {
+  const center: Point = [164, 164];
+  const posterOverlay = [
+    drawCircle(center, 146, PALETTE.white),
+    drawCircle(center, 138, PALETTE.cream),
+    drawCenteredSprite(fly, center, 240),
+  ].join('');
+  return animateScenes(scenes, { posterOverlay });
+}
+
 /** Rig animations by tutorial ID. */
 export const RIG_ANIMATIONS: Record<string, Animation> = {
-  'rig-dry': animateScenes([
+  'rig-dry': animateRig(DRY_FLY, [
     ...createDiagramScenes([
       LINE_AND_LEADER,
       TIPPET,
@@ -47,7 +62,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ]),
     createFishingScene((progress) => drawSurfaceDrift(DRY_FLY, progress)),
   ]),
-  'rig-emerger': animateScenes([
+  'rig-emerger': animateRig(EMERGER, [
     ...createDiagramScenes([
       LINE_AND_LEADER,
       TIPPET,
@@ -55,7 +70,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ]),
     createFishingScene((progress) => drawSurfaceDrift(EMERGER, progress)),
   ]),
-  'rig-indicator': animateScenes([
+  'rig-indicator': animateRig(NYMPH, [
     ...createDiagramScenes([
       [...LINE_AND_LEADER, ...TIPPET],
       [
@@ -66,7 +81,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     createFishingScene(drawIndicatorDepth),
     createFishingScene((progress) => drawIndicatorDrift(NYMPH, 100, progress)),
   ]),
-  'rig-soft-hackle': animateScenes([
+  'rig-soft-hackle': animateRig(SOFT_HACKLE, [
     ...createDiagramScenes([
       [...LINE_AND_LEADER, ...TIPPET],
       tieFly(SOFT_HACKLE, 'improved-clinch'),
@@ -76,7 +91,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ),
     createFishingScene(drawSwing),
   ]),
-  'rig-streamer': animateScenes([
+  'rig-streamer': animateRig(STREAMER, [
     ...createDiagramScenes([
       [...LINE_AND_LEADER, ...TIPPET],
       tieFly(STREAMER, 'non-slip-loop'),
@@ -87,7 +102,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ),
     createFishingScene(() => drawBank(LANDSCAPES.summer), drawRetrieve),
   ]),
-  'rig-dry-dropper': animateScenes([
+  'rig-dry-dropper': animateRig(TOP_FLY, [
     ...createDiagramScenes([
       [
         addLine('flyLine', [
@@ -105,7 +120,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
           [558, 269],
           TOP_FLY_EYE,
         ]),
-        addFly('flies/stimulator-orange', TOP_FLY_EYE),
+        addFly(TOP_FLY, TOP_FLY_EYE),
       ],
       [
         addLine('tippet', [

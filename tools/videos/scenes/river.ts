@@ -1,9 +1,6 @@
 import { drawGlow, fillGradient } from '../../illustrations/scenes/effects';
 import { PALETTE } from '../../illustrations/scenes/palette';
-import {
-  drawGrass,
-  drawPineRow,
-} from '../../illustrations/scenes/parts/plants';
+import { drawGrass } from '../../illustrations/scenes/parts/plants';
 import { drawCloud } from '../../illustrations/scenes/parts/sky';
 import { drawBubble, drawStone } from '../../illustrations/scenes/parts/water';
 import {
@@ -19,33 +16,17 @@ import {
   lightenColor,
   mixColors,
 } from '../../illustrations/shared/color';
-import type { Point } from '../../illustrations/shared/geometry';
 import { createRandom } from '../../illustrations/shared/random';
 import { FRAME_SIZE } from '../animation';
 import type { Scene } from './scene';
 import type { Landscape, Sky } from './settings';
+import { drawShore } from './shore';
 
 export const SURFACE_Y = 280;
 /** The height of the water surface between the cross section and the far shore. */
 const SURFACE_HEIGHT = 56;
 /** The distance that the current moves, from right to left, in one step. */
 const DRIFT_DISTANCE = 360;
-
-const TREES = [
-  { x: 168, scale: 0.9 },
-  { x: 226, scale: 0.62 },
-  { x: 508, scale: 0.7 },
-  { x: 570, scale: 1 },
-  { x: 56, scale: 0.76 },
-  { x: 668, scale: 0.66 },
-];
-const FOLIAGE_CENTERS: Point[] = [
-  [-22, -54],
-  [22, -56],
-  [-13, -80],
-  [14, -82],
-  [0, -60],
-];
 
 export function getDriftX(startX: number, progress: number): number {
   return startX - DRIFT_DISTANCE * progress;
@@ -65,36 +46,6 @@ function drawSky({ colors, sunPosition, cloudCount }: Sky): string {
     drawSeries(cloudCount, (_, index) =>
       drawCloud([600 - index * 150, 62 + (index % 2) * 40], 1.2)
     ),
-  ].join('');
-}
-
-/** A tree without `foliageColor` is bare. */
-function drawTree(foliageColor?: string): string {
-  const branches = strokePath(
-    'M0,0V-88M0,-26L-24,-62M0,-38L24,-72M0,-58L-14,-82',
-    '#7A6552',
-    4
-  );
-  if (!foliageColor) return branches;
-  const foliage = FOLIAGE_CENTERS.map((center, index) =>
-    drawCircle(center, 23, darkenColor(foliageColor, index < 2 ? 0.08 : 0))
-  );
-  return branches + foliage.join('');
-}
-
-function drawShore(landscape: Landscape): string {
-  const { hillColor, pineColor, foliageColors, shoreColor } = landscape;
-  return [
-    fillPath(
-      'M0,170Q80,124 170,172T350,218Q470,214 560,172T720,156V280H0Z',
-      hillColor
-    ),
-    drawPineRow([0, 274], [150, 274], 7, 150, pineColor),
-    drawPineRow([720, 274], [600, 274], 6, 132, pineColor),
-    ...TREES.map(({ x, scale }, index) =>
-      positionDrawing(drawTree(foliageColors[index % 3]), [x, 272], scale)
-    ),
-    fillPath('M0,262Q180,262 360,272Q540,262 720,262V282H0Z', shoreColor),
   ].join('');
 }
 

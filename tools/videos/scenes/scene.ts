@@ -16,7 +16,7 @@ const POSTER_PROGRESS = 0.58;
 /** Each scene fades in over the last frame of the scene before it. */
 export function animateScenes(
   scenes: Scene[],
-  { posterStepIndex = scenes.length - 1 } = {}
+  { posterStepIndex = scenes.length - 1, posterOverlay = '' } = {}
 ): Animation {
   const drawFrame = (stepIndex: number, progress: number): string => {
     const content = scenes[stepIndex](progress);
@@ -32,7 +32,11 @@ export function animateScenes(
   return {
     stepCount: scenes.length,
     drawFrame,
-    drawPoster: () => drawFrame(posterStepIndex, POSTER_PROGRESS),
+    drawPoster: () =>
+      createFrame(
+        CAMERA,
+        scenes[posterStepIndex](POSTER_PROGRESS) + posterOverlay
+      ),
   };
 }
 

@@ -46,13 +46,13 @@ export function drawSprite(
   return `<image href="sprite:${name}:${width}" transform="translate(${x} ${y}) rotate(${angleDegrees})" x="${-anchorX * width}" y="${-anchorY * height}" width="${width}" height="${height}"/>`;
 }
 
-/** Draws the last frame of a knot's animation. */
-export function drawKnotSprite(
-  knotId: string,
+/** `name` is an illustration, or a knot ID for the last frame of that knot. */
+export function drawCenteredSprite(
+  name: string,
   [x, y]: Point,
   size: number
 ): string {
-  return `<image href="sprite:${knotId}:${size}" x="${x - size / 2}" y="${y - size / 2}" width="${size}" height="${size}"/>`;
+  return `<image href="sprite:${name}:${size}" x="${x - size / 2}" y="${y - size / 2}" width="${size}" height="${size}"/>`;
 }
 
 async function createDataUri(name: string, width: number): Promise<string> {
