@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openStoreSubscriptions } from '@/components/subscription/openStoreSubscriptions';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -26,17 +27,7 @@ export function DeletionConfirmScreen({
   const { kitId, subWillRenew } = useProfile();
 
   return (
-    <Screen
-      title="Delete account"
-      footer={
-        <Button
-          label="Delete my account"
-          icon="trash-can-outline"
-          variant="danger"
-          onPress={() => setIsConfirming(true)}
-        />
-      }
-    >
+    <Screen title="Delete account">
       <View className="gap-1">
         <Text role="heading" variant="title">
           Before you go
@@ -52,13 +43,18 @@ export function DeletionConfirmScreen({
       </Card>
       <Banner
         icon="credit-card-outline"
-        tone={subWillRenew ? 'danger' : 'primary'}
+        tone={subWillRenew ? 'warning' : 'primary'}
         title={
           subWillRenew
             ? 'Your subscription will keep billing'
             : "Deleting doesn't stop store billing"
         }
         message="Cancel a subscription in the App Store or Google Play, wherever you bought it."
+        action={
+          subWillRenew
+            ? { label: 'Manage', onPress: openStoreSubscriptions }
+            : undefined
+        }
       />
       {kitId !== null && (
         <Banner
@@ -68,6 +64,14 @@ export function DeletionConfirmScreen({
           message="The kit's layout and any time left on it go with this account."
         />
       )}
+      {/* Not a fixed footer, so that every warning scrolls into view first. */}
+      <Button
+        label="Delete my account"
+        icon="trash-can-outline"
+        variant="danger"
+        className="mt-auto"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmDialog
           title="Delete for good?"

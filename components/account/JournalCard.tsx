@@ -19,7 +19,7 @@ export function JournalCard(): ReactElement {
         subtitle={
           waterCount > 0
             ? formatCount(waterCount, 'water')
-            : 'Name the rivers and lakes you fish'
+            : 'Your rivers and lakes'
         }
         leading={<SceneThumbnail scene="empty-water" />}
         onPress={() => router.push('/waters')}

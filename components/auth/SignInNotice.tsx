@@ -26,7 +26,6 @@ const NOTICES: Record<Cause, ComponentProps<typeof Banner>> = {
   },
   unreachable: {
     icon: 'cloud-alert-outline',
-    tone: 'warning',
     title: "Can't reach Riseform",
     message:
       'The signal may be too weak. Try again, or skip for now and keep fishing.',
@@ -34,5 +33,5 @@ const NOTICES: Record<Cause, ComponentProps<typeof Banner>> = {
 };
 
 export function SignInNotice({ cause }: { cause: Cause }): ReactElement {
-  return <Banner {...NOTICES[cause]} />;
+  return <Banner tone="warning" {...NOTICES[cause]} />;
 }

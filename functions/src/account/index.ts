@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
-import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { firestore } from '../shared/firebase';
@@ -55,13 +54,15 @@ export const finishAccountDeletions = onSchedule(
       .where('cleanupDueAt', '<=', Date.now())
       .get();
 
+    const failures: string[] = [];
     for (const marker of markers) {
       try {
         await deleteUserData(marker.id);
         await marker.ref.update({ cleanupDueAt: FieldValue.delete() });
       } catch (error) {
-        logger.error(`Deletion of userId ${marker.id} failed`, error);
+        failures.push(`Deletion of userId ${marker.id} failed: ${error}`);
       }
     }
+    if (failures.length > 0) throw new Error(failures.join('\n'));
   }
 );

@@ -29,9 +29,13 @@ export function getSignInSettings(): SignInSettings {
 // A secret is set only for an endpoint that lists it in its `secrets` option.
 
 export function getGoogleClientSecret(): string {
-  return z.string('GOOGLE_CLIENT_SECRET is not set').parse(process.env.GOOGLE_CLIENT_SECRET);
+  return z
+    .string('GOOGLE_CLIENT_SECRET is not set')
+    .parse(process.env.GOOGLE_CLIENT_SECRET);
 }
 
 export function getApplePrivateKey(): string {
-  return z.string('APPLE_SIGN_IN_PRIVATE_KEY is not set').parse(process.env.APPLE_SIGN_IN_PRIVATE_KEY);
+  return z
+    .string('APPLE_SIGN_IN_PRIVATE_KEY is not set')
+    .parse(process.env.APPLE_SIGN_IN_PRIVATE_KEY);
 }
