@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTabBarInset } from '@/components/navigation/tabBarLayout';
-import { LockedCard } from '@/components/subscription/LockedCard';
+import { FEATURE_DESCRIPTIONS } from '@/components/subscription/featureDescriptions';
+import { openPaywall } from '@/components/subscription/openPaywall';
+import { Button } from '@/components/ui/Button';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateView } from '@/components/ui/StateView';
 import { useEntitlement } from '@/hooks/useEntitlement';
@@ -15,18 +17,23 @@ export function EmptyHatchLog(): ReactElement {
     <ScrollContent bottomInset={tabBarInset}>
       <StateView
         scene="empty-hatch-log"
-        title="No hatches yet"
+        title={isUnlocked ? 'No hatches yet' : 'Keep every hatch'}
         message="Save what you identify, and next season you'll know what to tie on."
-        action={
-          isUnlocked
-            ? {
-                label: 'Identify an insect',
-                onPress: () => router.push('/identify'),
-              }
-            : undefined
-        }
-      />
-      {!isUnlocked && <LockedCard feature="hatchLog" />}
+      >
+        {isUnlocked ? (
+          <Button
+            label="Identify an insect"
+            onPress={() => router.push('/identify')}
+          />
+        ) : (
+          <Button
+            label={FEATURE_DESCRIPTIONS.hatchLog.unlockLabel}
+            icon="lock-open-variant-outline"
+            variant="accent"
+            onPress={() => openPaywall('hatchLog')}
+          />
+        )}
+      </StateView>
     </ScrollContent>
   );
 }

@@ -28,8 +28,9 @@ export function HatchDetail({
   const isUnlocked = useEntitlement().canUse('hatchLog');
 
   async function handleDelete(): Promise<void> {
-    await deleteHatch(storage, records, hatch);
+    // Leaving first keeps "Hatch not found" out of the closing animation.
     navigateBack();
+    await deleteHatch(storage, records, hatch);
     showToast({ title: 'Hatch deleted' });
   }
 

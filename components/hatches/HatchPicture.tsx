@@ -8,8 +8,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 
-const FRAME_CLASS = 'h-48 overflow-hidden rounded-t-card';
-
 interface Props {
   photoRemoteKey: string | null;
   illustration: number;
@@ -25,7 +23,7 @@ export function HatchPicture({
 
   if (uri === null) {
     return (
-      <View className={FRAME_CLASS}>
+      <View className="h-48 overflow-hidden rounded-t-card">
         <Gradient name="illustration" />
         <Image
           source={illustration}
@@ -38,6 +36,7 @@ export function HatchPicture({
             <Badge
               label="Photo not on this phone yet"
               icon="cloud-download-outline"
+              tone="primary"
             />
           </View>
         )}
@@ -50,7 +49,7 @@ export function HatchPicture({
       <Touchable
         label="View photo"
         onPress={() => setIsExpanded(true)}
-        className={FRAME_CLASS}
+        className="h-60 overflow-hidden rounded-t-card"
       >
         <Image source={{ uri }} accessibilityLabel="" style={{ flex: 1 }} />
       </Touchable>

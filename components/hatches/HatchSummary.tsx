@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RecordPicture } from '@/components/journal/RecordPicture';
 import { SyncStateLabel } from '@/components/sync/SyncStateLabel';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -8,8 +9,6 @@ import { Text } from '@/components/ui/Text';
 import { useHatchInsect } from '@/hooks/useHatchInsect';
 import { formatAtOffset } from '@/lib/domain/time';
 import type { StoredRecord } from '@/lib/storage/storedValues';
-
-import { HatchPicture } from './HatchPicture';
 
 export function HatchSummary({
   hatch,
@@ -19,7 +18,7 @@ export function HatchSummary({
   const { name, traits, photoRemoteKey, illustration } = useHatchInsect(hatch);
   return (
     <Card>
-      <HatchPicture
+      <RecordPicture
         photoRemoteKey={photoRemoteKey}
         illustration={illustration}
       />

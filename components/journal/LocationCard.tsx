@@ -7,6 +7,7 @@ import {
   RecordPinPicker,
   type LocatedRecordProps,
 } from '@/components/location/RecordPinPicker';
+import { PinMap } from '@/components/map/PinMap';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -31,8 +32,8 @@ export function LocationCard({
     return (
       <Card className="gap-1 px-3 pb-3 pt-1">
         <ListRow
-          title={waterName ?? 'Where was this?'}
-          subtitle="No pin yet. Set one to find this spot again."
+          title={waterName ?? 'No pin yet'}
+          subtitle="Set a pin to find this spot again."
           leading={<SceneThumbnail scene="location" />}
         />
         <Button
@@ -54,7 +55,7 @@ export function LocationCard({
 
   return (
     <Card className="p-2">
-      <PinPicture className="h-36" />
+      <PinMap position={position} fallback={<PinPicture className="h-36" />} />
       <View className="gap-1 px-2 pb-2 pt-3">
         {waterName !== undefined && (
           <Text variant="subheading">{waterName}</Text>

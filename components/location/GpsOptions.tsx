@@ -13,7 +13,7 @@ import type { PinPrompt } from '@/lib/location/pinPrompt';
 import type { LocationFix } from '@/lib/services/location';
 
 import { LocatingIndicator } from './LocatingIndicator';
-import { PinPromptBanner } from './PinPromptBanner';
+import { PinPromptNotice } from './PinPromptNotice';
 
 interface Props {
   initialPrompt: PinPrompt | undefined;
@@ -27,6 +27,9 @@ export function GpsOptions({ initialPrompt, onSelect }: Props): ReactElement {
   const [prompt, setPrompt] = useState(initialPrompt);
   const [isLocating, setIsLocating] = useState(false);
   const isDenied = prompt?.status === 'denied';
+  const isRetry =
+    prompt?.status === 'coarse' || prompt?.status === 'unavailable';
+  const gpsLabel = isRetry ? 'Try GPS again' : 'Use where I am now';
 
   useLocationFix(isLocating, (result) => {
     setIsLocating(false);
@@ -44,7 +47,7 @@ export function GpsOptions({ initialPrompt, onSelect }: Props): ReactElement {
 
   return (
     <>
-      {prompt && <PinPromptBanner prompt={prompt} />}
+      {prompt && <PinPromptNotice prompt={prompt} />}
       <Card className="px-3 py-1">
         {prompt?.status === 'coarse' && (
           <ListRow
@@ -64,7 +67,7 @@ export function GpsOptions({ initialPrompt, onSelect }: Props): ReactElement {
           />
         ) : (
           <ListRow
-            title={isLocating ? 'Finding you…' : 'Use where I am now'}
+            title={isLocating ? 'Finding you…' : gpsLabel}
             leading={<IconDisc icon="crosshairs-gps" />}
             trailing={isLocating ? <LocatingIndicator /> : undefined}
             onPress={() => setIsLocating(true)}

@@ -10,6 +10,7 @@ import { LocatingIndicator } from './LocatingIndicator';
 interface Props {
   position: Position | null;
   hint: string | undefined;
+  error?: string;
   isLocating?: boolean;
   onPress: () => void;
 }
@@ -17,6 +18,7 @@ interface Props {
 export function PinField({
   position,
   hint,
+  error,
   isLocating = false,
   onPress,
 }: Props): ReactElement {
@@ -31,6 +33,7 @@ export function PinField({
       value={position && formatCoordinates(position)}
       placeholder={isLocating ? 'Finding you…' : 'Set a pin'}
       hint={hint}
+      error={error}
       leading={isLocating ? <LocatingIndicator /> : icon}
       onPress={onPress}
     />

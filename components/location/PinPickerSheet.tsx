@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { PinMap } from '@/components/map/PinMap';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -44,6 +46,7 @@ export function PinPickerSheet({
   const initialText = position ? formatCoordinates(position) : '';
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const typed = parseCoordinates(text);
   const origin = position ?? prompt?.fix ?? null;
 
@@ -61,7 +64,14 @@ export function PinPickerSheet({
 
   const options = (
     <>
-      <GpsOptions initialPrompt={prompt} onSelect={onSelect} />
+      {/* On a small phone, these would push the field under the keyboard. */}
+      <View className={isKeyboardVisible ? 'hidden' : 'gap-3'}>
+        <GpsOptions initialPrompt={prompt} onSelect={onSelect} />
+        <PinMap
+          position={typed.position ?? origin}
+          onChange={(pin) => setText(formatCoordinates(pin))}
+        />
+      </View>
       <TextField
         label="Coordinates"
         icon="map-marker-outline"

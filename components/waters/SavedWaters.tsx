@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
 import { useRecords } from '@/hooks/useRecords';
 import { useCountsByWaterId } from '@/hooks/useWaters';
 import { formatCount } from '@/lib/domain/formatCount';
@@ -40,7 +41,9 @@ export function SavedWaters(): ReactElement {
         onPress={() => router.push(`/waters/${id}`)}
       >
         {flowStationName !== null && (
-          <Badge label={flowStationName} icon="gauge" tone="primary" />
+          <Text variant="caption" color="primary">
+            Gauge: {flowStationName}
+          </Text>
         )}
         {lat === null && <Badge label="No pin" icon="map-marker-off-outline" />}
       </WaterCard>

@@ -48,20 +48,22 @@ export function WaterForm({ water }: { water?: WaterBody }): ReactElement {
     position.onChange(pin && getPosition(pin));
   }
 
-  async function closeForm(toastTitle: string): Promise<void> {
+  async function handleSaved(): Promise<void> {
     await draft.clearDraft();
     navigateBack();
-    showToast({ title: toastTitle });
+    showToast({ title: 'Water saved' });
   }
 
   async function deleteWater(id: string): Promise<void> {
+    navigateBack();
     await deleteRecord('waterBodies', id);
-    await closeForm('Water deleted');
+    await draft.clearDraft();
+    showToast({ title: 'Water deleted' });
   }
 
   const submitForm = form.handleSubmit((values) =>
     saving.mutate(values, {
-      onSuccess: () => closeForm('Water saved'),
+      onSuccess: handleSaved,
       onError: showSaveError,
     })
   );
@@ -72,7 +74,7 @@ export function WaterForm({ water }: { water?: WaterBody }): ReactElement {
       footer={
         <Button
           label="Save water"
-          isLoading={saving.isPending}
+          isLoading={saving.isPending || saving.isSuccess}
           onPress={submitForm}
         />
       }

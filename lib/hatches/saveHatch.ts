@@ -25,7 +25,6 @@ function createHatchFields(
   const hasPhotoTime =
     takenAt !== null && takenAt.instant <= identification.createdAt;
   return {
-    // Sharing the ID limits an identification to one hatch.
     id: identification.id,
     identificationId: identification.id,
     observedAt: hasPhotoTime ? takenAt.instant : identification.createdAt,
@@ -37,7 +36,10 @@ function createHatchFields(
   };
 }
 
-/** Stores the photo, then the identification, hatch and match in one write. Resolves to the hatch. */
+/**
+ * Stores the photo, then the identification, hatch and match in one write. The
+ * three share one ID, so a repeated call creates no duplicate. Resolves to the hatch.
+ */
 export async function saveHatch(
   services: HatchServices,
   records: RecordStore,
@@ -45,6 +47,7 @@ export async function saveHatch(
 ): Promise<RecordFields<'hatches'>> {
   const { partition, saveRecords } = records.getState();
   const hatch = createHatchFields(input, partition.listRecords('waterBodies'));
+  const match = createMatchFields(hatch.id, input, services.clock.getNow());
   const photoFields = input.photo
     ? await storePhoto(services, input.photo.image)
     : NO_PHOTO;
@@ -58,7 +61,7 @@ export async function saveHatch(
       { collection: 'hatches', fields: hatch },
       {
         collection: 'matches',
-        fields: createMatchFields(hatch.id, input, services.clock.getNow()),
+        fields: { ...match, id: hatch.id },
       },
     ]);
   } catch (error) {

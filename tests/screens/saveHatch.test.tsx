@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
@@ -92,6 +92,19 @@ describe('Save to Hatch Log', () => {
     await screen.findByText('2 matches');
     expect(getMatchHeadings()).toEqual(['Splashy', 'Sipping']);
     expect(await readStoredRecords(services, 'hatches')).toHaveLength(1);
+  });
+
+  test('saves one match after a double tap', async () => {
+    await openMatchResult();
+    const button = screen.getByRole('button', { name: 'Save to Hatch Log' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByRole('button', { name: 'View in Hatch Log' });
+    expect(await readStoredRecords(services, 'matches')).toHaveLength(1);
   });
 
   test('opens the paywall for a free user', async () => {

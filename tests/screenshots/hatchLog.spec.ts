@@ -217,3 +217,57 @@ test('pin picker with a coarse fix', async ({ page }) => {
   });
   await captureScreen(page, 'pin-picker-coarse');
 });
+
+test('pin picker without a fix, on a full disk', async ({ page }) => {
+  await openPinPicker(page, { location: 'disabled' });
+  await page.evaluate(() => {
+    window.preview.services.storage.multiSet = () =>
+      Promise.reject(new Error('Disk is full'));
+  });
+  await page.getByLabel('Coordinates').fill('N 45 13.986 W 111 45.096');
+  await clickButton(page, 'Use this pin');
+  await captureScreen(page, 'pin-picker-unavailable-full-disk');
+});
+
+test('pin picker for a past record', async ({ page }) => {
+  await openApp(page, RESULT_PATH, SUBSCRIBER);
+  await page.evaluate(
+    (now) => window.preview.services.clock.setNow(now),
+    SAMPLE_TIME + millisecondsInDay
+  );
+  await clickButton(page, 'Save to Hatch Log');
+  await page.getByText('Where was this?').waitFor();
+  await captureScreen(page, 'pin-picker-past-record');
+
+  for (const name of [
+    'Set pin later',
+    'View in Hatch Log',
+    'Edit hatch',
+    /^Water:/,
+  ])
+    await clickButton(page, name);
+  await captureScreen(page, 'water-picker-empty');
+});
+
+test('Hatch Log loading, then unreadable', async ({ page }) => {
+  await openApp(page, '/journal', { ...SUBSCRIBER, records: HATCHES });
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'preview', {
+      set({ services }) {
+        const pendingRead = new Promise(
+          (_, reject) => (window.rejectRead = reject)
+        );
+        services.storage.multiGet = () => pendingRead;
+      },
+    })
+  );
+  await page.reload();
+  await page.getByLabel('Loading your hatches').waitFor();
+  await captureScreen(page, 'hatch-log-loading');
+
+  await page.evaluate(() =>
+    window.rejectRead(new Error('Storage is unreadable'))
+  );
+  await page.getByText("Couldn't open your hatches").waitFor();
+  await captureScreen(page, 'hatch-log-error');
+});

@@ -23,10 +23,10 @@ type CoordinatesResult =
   | { position: Position; error?: undefined }
   | { position?: undefined; error: string };
 
-/** Five decimal places are about one meter. */
+/** Four decimal places are about 11 m. */
 export function formatCoordinates({ lat, lon }: Position): string {
-  const latitude = `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`;
-  const longitude = `${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`;
+  const latitude = `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}`;
+  const longitude = `${Math.abs(lon).toFixed(4)}° ${lon < 0 ? 'W' : 'E'}`;
   return `${latitude}, ${longitude}`;
 }
 

@@ -1,5 +1,6 @@
 import { getDistanceKm, getPosition, type Position } from '../position';
 import type { WaterBody } from '../records/waterBody';
+import { normalizeName } from '../search';
 
 const MAX_NEARBY_DISTANCE_KM = 8;
 
@@ -36,11 +37,6 @@ export function findNearbyWaterId(
     (water) => getWaterDistanceKm(water, origin) <= MAX_NEARBY_DISTANCE_KM
   );
   return sortWaters(nearbyWaters, origin)[0]?.id ?? null;
-}
-
-/** iOS types a curly apostrophe and Android a straight one, and many map names have none. */
-function normalizeName(name: string): string {
-  return name.toLowerCase().replace(/['’]/g, '').replace(/\s+/g, ' ').trim();
 }
 
 export function searchWaters(
