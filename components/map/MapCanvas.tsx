@@ -1,0 +1,111 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import {
+  IDENTIFY_BUTTON_OVERHANG,
+  useTabBarInset,
+} from '@/components/navigation/tabBarLayout';
+import type { MapLocation } from '@/hooks/useMapLocation';
+import type { MapViewport } from '@/hooks/useMapViewport';
+import type { Bounds } from '@/lib/domain/feeds/gridCell';
+import { panBounds } from '@/lib/domain/map/bounds';
+import { clusterItems, getExpansionBounds } from '@/lib/domain/map/clusters';
+import {
+  getItemKey,
+  type MapItem,
+  type MapItemsByKind,
+} from '@/lib/domain/map/mapItem';
+import type { MapService } from '@/lib/services/map';
+
+import { ClusterMarker } from './markers/ClusterMarker';
+import { SameSpotSheet } from './sheets/SameSpotSheet';
+
+const LAYER_CHIPS_HEIGHT = 56;
+/** Keeps a selected marker above its sheet. */
+const SELECTED_MARKER_TOP_RATIO = 0.1;
+
+interface Props {
+  map: MapService;
+  viewport: MapViewport;
+  location: MapLocation;
+  itemsByKind: MapItemsByKind;
+  selectedItem: MapItem | null;
+  onSelect: (item: MapItem | null) => void;
+}
+
+export function MapCanvas({
+  map,
+  viewport,
+  location,
+  itemsByKind,
+  selectedItem,
+  onSelect,
+}: Props): ReactElement {
+  const isFocused = useIsFocused();
+  const tabBarInset = useTabBarInset();
+  const [sameSpotItems, setSameSpotItems] = useState<MapItem[] | null>(null);
+  const clusters = useMemo(
+    () => clusterItems(Object.values(itemsByKind), viewport.visibleBounds),
+    [itemsByKind, viewport.visibleBounds]
+  );
+
+  function selectItem(item: MapItem): void {
+    setSameSpotItems(null);
+    onSelect(item);
+    viewport.showBounds(
+      panBounds(viewport.visibleBounds, item, SELECTED_MARKER_TOP_RATIO)
+    );
+  }
+
+  const openCluster = useLatestCallback((firstItem: MapItem): void => {
+    location.cancelLocating();
+    const cluster = clusters.find(([item]) => item === firstItem) ?? [
+      firstItem,
+    ];
+    const expansionBounds = getExpansionBounds(cluster);
+    if (cluster.length === 1) return selectItem(firstItem);
+
+    onSelect(null);
+    if (expansionBounds) viewport.showBounds(expansionBounds);
+    else setSameSpotItems(cluster);
+  });
+
+  function handleBoundsChange(bounds: Bounds, isGesture: boolean): void {
+    if (isGesture) location.cancelLocating();
+    viewport.setVisibleBounds(bounds);
+  }
+
+  return (
+    <View className="absolute inset-0 overflow-hidden rounded-t-3xl bg-surface-muted">
+      <map.View
+        targetBounds={viewport.targetBounds}
+        topInset={LAYER_CHIPS_HEIGHT}
+        bottomInset={tabBarInset - IDENTIFY_BUTTON_OVERHANG}
+        // The location dot keeps GPS on, and a tab stays mounted.
+        userPosition={isFocused ? location.userPosition : null}
+        onBoundsChange={handleBoundsChange}
+        onPress={() => onSelect(null)}
+      >
+        {clusters.map((cluster) => (
+          <ClusterMarker
+            key={getItemKey(cluster[0])}
+            map={map}
+            firstItem={cluster[0]}
+            itemCount={cluster.length}
+            isSelected={selectedItem !== null && cluster.includes(selectedItem)}
+            onPress={openCluster}
+          />
+        ))}
+      </map.View>
+      {sameSpotItems && (
+        <SameSpotSheet
+          items={sameSpotItems}
+          onSelect={selectItem}
+          onClose={() => setSameSpotItems(null)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Bounds } from '../feeds/gridCell';
+import { getDistanceKm, type Position } from '../position';
+import { containsPosition, getEnclosingBounds, padBounds } from './bounds';
+
+export const MAX_MARKER_COUNT = 150;
+
+/** The number of markers that fit across and down a phone's map without overlap. */
+const COLUMN_COUNT = 5;
+const ROW_COUNT = 10;
+/** Keeps the markers that are partly visible, or under the controls. */
+const VIEWPORT_PADDING_RATIO = 0.15;
+/** Items that are nearer to each other than this are in one spot, which no zoom level separates. */
+const SAME_SPOT_DISTANCE_KM = 0.05;
+
+/** A cluster's marker is at its first item, and so on the water. */
+export type Cluster<Item> = Item[];
+
+/** The minimum distance between two markers, in degrees. */
+interface Spacing {
+  height: number;
+  width: number;
+}
+
+/** Rounding keeps the grid, and so the clusters, the same while the map pans. */
+function roundToPowerOfTwo(value: number): number {
+  return 2 ** Math.round(Math.log2(value));
+}
+
+function groupByCell<Item extends Position>(
+  items: Item[],
+  bounds: Bounds,
+  spacing: Spacing
+): Cluster<Item>[] {
+  const cellHeight = roundToPowerOfTwo(spacing.height);
+  const cellWidth = roundToPowerOfTwo(spacing.width);
+  const columnCount = Math.ceil(360 / cellWidth) + 1;
+  const clustersByCellIndex = new Map<number, Cluster<Item>>();
+
+  for (const item of items) {
+    if (!containsPosition(bounds, item)) continue;
+    const cellIndex =
+      Math.floor(item.lat / cellHeight) * columnCount +
+      Math.floor(item.lon / cellWidth);
+    const cluster = clustersByCellIndex.get(cellIndex);
+    if (cluster) cluster.push(item);
+    else clustersByCellIndex.set(cellIndex, [item]);
+  }
+  return [...clustersByCellIndex.values()];
+}
+
+function mergeOverlapping<Item extends Position>(
+  clusters: Cluster<Item>[],
+  { height, width }: Spacing
+): Cluster<Item>[] {
+  const merged: Cluster<Item>[] = [];
+  for (const cluster of clusters) {
+    const { lat, lon } = cluster[0];
+    const index = merged.findIndex(
+      (other) =>
+        Math.abs(other[0].lat - lat) < height &&
+        Math.abs(other[0].lon - lon) < width
+    );
+    if (index === -1) merged.push(cluster);
+    else merged[index] = merged[index].concat(cluster);
+  }
+  return merged;
+}
+
+/**
+ * Clusters the items in view, each of `itemLists` separately, into at most
+ * `MAX_MARKER_COUNT` clusters. It makes one pass over the items and needs no index.
+ */
+export function clusterItems<Item extends Position>(
+  itemLists: Item[][],
+  viewport: Bounds
+): Cluster<Item>[] {
+  const bounds = padBounds(viewport, VIEWPORT_PADDING_RATIO);
+  const spacing = {
+    height: (viewport.north - viewport.south) / ROW_COUNT,
+    width: (viewport.east - viewport.west) / COLUMN_COUNT,
+  };
+
+  let clusterLists = itemLists.map((items) =>
+    groupByCell(items, bounds, spacing)
+  );
+  do {
+    clusterLists = clusterLists.map((clusters) =>
+      mergeOverlapping(clusters, spacing)
+    );
+    spacing.height *= Math.SQRT2;
+    spacing.width *= Math.SQRT2;
+  } while (clusterLists.flat().length > MAX_MARKER_COUNT);
+  return clusterLists.flat();
+}
+
+/** Returns the bounds at which `cluster` splits, or null when its items are in one spot. */
+export function getExpansionBounds(cluster: Cluster<Position>): Bounds | null {
+  const bounds = getEnclosingBounds(cluster);
+  const diagonalKm = getDistanceKm(
+    { lat: bounds.south, lon: bounds.west },
+    { lat: bounds.north, lon: bounds.east }
+  );
+  return diagonalKm < SAME_SPOT_DISTANCE_KM ? null : padBounds(bounds, 0.4);
+}
