@@ -5,6 +5,7 @@ import { DeleteButton } from '@/components/journal/DeleteButton';
 import { PinField } from '@/components/location/PinField';
 import { PinPickerSheet } from '@/components/location/PinPickerSheet';
 import { PinPicture } from '@/components/location/PinPicture';
+import { PinMap } from '@/components/map/PinMap';
 import { FlowStationField } from '@/components/stations/FlowStationField';
 import { Button } from '@/components/ui/Button';
 import { DraftBanner } from '@/components/ui/DraftBanner';
@@ -87,7 +88,12 @@ export function WaterForm({ water }: { water?: WaterBody }): ReactElement {
           hint="Hatches and catches near the pin are tagged with this water."
           onPress={() => setIsPickerOpen(true)}
         />
-        {position.value && <PinPicture className="h-32" />}
+        {position.value && (
+          <PinMap
+            position={position.value}
+            fallback={<PinPicture className="h-36" />}
+          />
+        )}
       </FormSection>
       <FormSection title="Flow and water temperature">
         <FlowStationField
