@@ -3,6 +3,7 @@ import type { Catch } from '../records/catch';
 import { formatAtOffset } from '../time';
 import { formatMeasurement } from '../units/format';
 import type { DisplayUnits } from '../user';
+import type { CatchTime } from './catchTime';
 
 export function formatFishCount(count: number): string {
   return formatCount(count, 'fish', 'fish');
@@ -10,7 +11,7 @@ export function formatFishCount(count: number): string {
 
 /** Formats the time of a catch at its own UTC offset, with a date-fns `pattern`. */
 export function formatCatchTime(
-  { caughtAt, utcOffsetMinutes }: Pick<Catch, 'caughtAt' | 'utcOffsetMinutes'>,
+  { caughtAt, utcOffsetMinutes }: CatchTime,
   pattern: string
 ): string {
   return formatAtOffset(caughtAt, utcOffsetMinutes, pattern);

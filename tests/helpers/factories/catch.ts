@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import seedrandom from 'seedrandom';
 
+import type { FeedConditions } from '@/lib/domain/feeds/conditions';
 import { moonPhaseSchema } from '@/lib/domain/moonPhase';
 import {
   conditionFieldSchema,
@@ -119,4 +120,31 @@ export function createCatchLogInputs(
   catchCount: number
 ): RecordInput<'catches'>[] {
   return createCatchLog(catchCount).map(createCatchInput);
+}
+
+/** The conditions of a catch that was saved offline. */
+export const UNFILLED_CONDITIONS: Partial<CatchFields> = {
+  weather: null,
+  airTempC: null,
+  pressureHpa: null,
+  pressureTrend: null,
+  flowCfs: null,
+  waterTempC: null,
+  fieldSources: { moonPhase: 'auto' },
+  fieldStations: {},
+};
+
+/** Every default reading differs from that of `createCatch`. */
+export function createFeedConditions(
+  changes: Partial<FeedConditions> = {}
+): FeedConditions {
+  return {
+    weather: { status: 'available', value: 'Clear', station: AIRPORT },
+    airTempC: { status: 'available', value: 15, station: AIRPORT },
+    pressureHpa: { status: 'available', value: 1020, station: AIRPORT },
+    pressureTrend: { status: 'available', value: 'rising', station: AIRPORT },
+    flowCfs: { status: 'available', value: 900, station: GAUGE },
+    waterTempC: { status: 'available', value: 11, station: GAUGE },
+    ...changes,
+  };
 }

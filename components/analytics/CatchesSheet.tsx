@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+
+import { CatchList } from '@/components/catches/CatchList';
+import { Sheet } from '@/components/ui/Sheet';
+import { useRecords } from '@/hooks/useRecords';
+import type { Catch } from '@/lib/domain/records/catch';
+
+interface Props {
+  title: string;
+  catches: readonly Catch[];
+  onClose: () => void;
+}
+
+/** Lists `catches`. It hides while one of them is open, because a modal would cover that screen. */
+export function CatchesSheet({
+  title,
+  catches,
+  onClose,
+}: Props): ReactElement | null {
+  const isFocused = useIsFocused();
+  const allCatches = useRecords('catches');
+  const storedCatches = useMemo(() => {
+    const ids = new Set(catches.map(({ id }) => id));
+    return allCatches.filter(({ id }) => ids.has(id));
+  }, [allCatches, catches]);
+
+  if (!isFocused) return null;
+  return (
+    <Sheet title={title} isScrollable={false} onClose={onClose}>
+      <CatchList catches={storedCatches} />
+    </Sheet>
+  );
+}

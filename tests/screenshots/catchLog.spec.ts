@@ -1,0 +1,200 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { requestTestUser } from '@/dev/scenario';
+import { NO_LOCATION } from '@/lib/domain/records/fields';
+import { test } from '@/tests/helpers/browserTest';
+import { captureScreen } from '@/tests/helpers/captureScreen';
+import {
+  createCatchInput,
+  createCatchLogInputs,
+  UNFILLED_CONDITIONS,
+} from '@/tests/helpers/factories/catch';
+import { createWaterInput } from '@/tests/helpers/factories/waterBody';
+import { openApp } from '@/tests/helpers/openApp';
+import { SAMPLE_TIME } from '@/tests/helpers/sync/sampleRecords';
+
+const SUBSCRIBER = {
+  login: 'subscriber',
+  isOnline: false,
+  now: SAMPLE_TIME + millisecondsInHour,
+};
+
+const INCOMPLETE_CATCH = createCatchInput({
+  ...NO_LOCATION,
+  ...UNFILLED_CONDITIONS,
+  id: 'incomplete',
+  caughtAt: SAMPLE_TIME - millisecondsInHour,
+  species: 'Snake River fine-spotted cutthroat and rainbow hybrid',
+  flyId: 'deleted-fly',
+  flyName: 'Grizzly cluster with the orange sighter post',
+  lengthMm: null,
+  weightG: null,
+  waterTempC: 21,
+  fieldSources: { waterTempC: 'manual', moonPhase: 'auto' },
+});
+
+const RECORDS = [
+  createWaterInput(),
+  createWaterInput({
+    id: 'water-2',
+    name: 'Gallatin River',
+    lat: 45.39,
+    lon: -111.2,
+  }),
+  createCatchInput({ id: 'complete', moonPhase: 'waxing_crescent' }),
+  INCOMPLETE_CATCH,
+  ...createCatchLogInputs(84),
+];
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+function scrollToHeading(page, name) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+test('Catch Log and detail', async ({ page }) => {
+  await openApp(page, '/journal?section=catches', {
+    ...SUBSCRIBER,
+    records: RECORDS,
+  });
+  await page.getByText('Today').waitFor();
+  await captureScreen(page, 'catch-log');
+
+  await clickButton(page, /^Brown trout, 18 in · 2 lb 4 oz, 3:30 PM/);
+  await captureScreen(page, 'catch-detail');
+  await clickButton(page, 'Back');
+
+  await clickButton(page, /^Snake River/);
+  await captureScreen(page, 'catch-detail-incomplete');
+  await clickButton(page, 'Delete catch');
+  await captureScreen(page, 'catch-delete');
+});
+
+test('catch filters', async ({ page }) => {
+  await openApp(page, '/journal?section=catches', {
+    ...SUBSCRIBER,
+    records: RECORDS,
+  });
+  await clickButton(page, 'All time');
+  await captureScreen(page, 'catch-filter-dates');
+  await clickButton(page, 'Pick exact dates');
+  await captureScreen(page, 'catch-filter-exact-dates');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, 'All flies');
+  await captureScreen(page, 'catch-filter-flies');
+  await page.getByRole('radio', { name: /^Zebra Midge/ }).click();
+  await captureScreen(page, 'catch-log-filtered');
+
+  await page.getByLabel('Search your catches').fill('tarpon');
+  await captureScreen(page, 'catch-log-no-matches');
+});
+
+test('new catch online', async ({ page }) => {
+  await openApp(page, '/catches/new?flyId=sparkle-dun-olive-18', {
+    login: 'subscriber',
+    records: [createWaterInput()],
+  });
+  await page.getByLabel('Pressure: Auto').waitFor();
+  await captureScreen(page, 'catch-new');
+
+  await clickButton(page, /^Species:/);
+  await captureScreen(page, 'catch-species-picker');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, /^Fly:/);
+  await captureScreen(page, 'catch-fly-picker');
+  await clickButton(page, 'Close');
+
+  await page.getByLabel('Water temp', { exact: true }).fill('70');
+  await scrollToHeading(page, 'Conditions');
+  await captureScreen(page, 'catch-new-conditions');
+});
+
+test('new catch with a slow feed', async ({ page }) => {
+  const heldRoute = new Promise((resolve) =>
+    page.route('**/conditions', resolve)
+  );
+  await openApp(page, '/catches/new', { login: 'free' });
+  await scrollToHeading(page, 'Conditions');
+  await captureScreen(page, 'catch-new-loading');
+
+  await (await heldRoute).abort();
+  await page.getByText('Waiting for readings').waitFor();
+  await scrollToHeading(page, 'Conditions');
+  await captureScreen(page, 'catch-new-feed-failed');
+});
+
+test('new catch offline, in metric units', async ({ page }) => {
+  const login = await requestTestUser('free', { displayUnits: 'metric' });
+  await openApp(page, '/catches/new', { login, isOnline: false });
+  await scrollToHeading(page, 'Conditions');
+  await captureScreen(page, 'catch-new-offline');
+
+  await page.getByLabel('Length').fill('5,000 mm');
+  await page.getByLabel('Weight').fill('12abc');
+  await clickButton(page, 'Save catch');
+  await captureScreen(page, 'catch-new-invalid');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Log a catch');
+  await page.getByText('Finish this catch?').waitFor();
+  await captureScreen(page, 'catch-new-draft');
+});
+
+test('editing a catch', async ({ page }) => {
+  await openApp(page, '/catches/complete/edit', {
+    ...SUBSCRIBER,
+    records: RECORDS,
+  });
+  await page.getByLabel('Length').waitFor();
+  await captureScreen(page, 'catch-edit');
+
+  await clickButton(page, /^Moon phase:/);
+  await captureScreen(page, 'catch-moon-picker');
+});
+
+test('Analytics charts', async ({ page }) => {
+  await openApp(page, '/journal?section=analytics', {
+    ...SUBSCRIBER,
+    records: RECORDS,
+  });
+  await page.getByText('Fish landed').waitFor();
+  await captureScreen(page, 'analytics');
+
+  await scrollToHeading(page, 'Personal bests');
+  await captureScreen(page, 'analytics-bests');
+
+  await scrollToHeading(page, 'By hour');
+  await captureScreen(page, 'analytics-columns');
+
+  await clickButton(page, /^Falling:/);
+  await captureScreen(page, 'analytics-bar-catches');
+});
+
+test('Analytics with one catch', async ({ page }) => {
+  await openApp(page, '/journal?section=analytics', {
+    ...SUBSCRIBER,
+    records: [INCOMPLETE_CATCH],
+  });
+  await page.getByText('No clear pattern yet').waitFor();
+  await captureScreen(page, 'analytics-sparse');
+});
+
+for (const [state, scenario] of [
+  ['empty', SUBSCRIBER],
+  ['locked', { ...SUBSCRIBER, login: 'free', records: RECORDS }],
+]) {
+  test(`${state} Catch Log and Analytics`, async ({ page }) => {
+    await openApp(page, '/journal?section=catches', scenario);
+    await page.getByRole('button', { name: 'Log a catch' }).waitFor();
+    await captureScreen(page, `catch-log-${state}`);
+
+    await page.getByRole('radio', { name: 'Analytics' }).click();
+    await captureScreen(page, `analytics-${state}`);
+  });
+}
