@@ -16,7 +16,7 @@ export function FeatureRow({ feature }: Props): ReactElement {
     <ListRow
       title={title}
       subtitle={summary}
-      leading={<Illustration source={picture} className="h-16 w-20" />}
+      leading={<Illustration source={picture} className="h-[54px] w-[72px]" />}
     />
   );
 }

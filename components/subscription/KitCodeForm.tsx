@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useRedeemKit } from '@/hooks/useKitCode';
-import { useAccount } from '@/hooks/useSession';
+import { useAccount, useIsSessionRevoked } from '@/hooks/useSession';
 import { getErrorCode } from '@/lib/api/subscriptions';
 import { kitCodeSchema } from '@/lib/domain/subscription/kitCode';
 
@@ -24,13 +24,13 @@ const formSchema = z.object({ code: kitCodeSchema });
 function getRedemptionErrorMessage(error: unknown): string {
   switch (getErrorCode(error)) {
     case 'functions/not-found':
-      return 'We don’t recognize that code. Check it against your card.';
+      return "We don't recognize that code. Check it against your card.";
     case 'functions/already-exists':
       return 'That code has already been used. Each code works once.';
     case 'functions/resource-exhausted':
       return 'Too many tries. Wait an hour, then try again.';
     default:
-      return 'We couldn’t check your code. Check your signal and try again.';
+      return "We couldn't check your code. Check your signal and try again.";
   }
 }
 
@@ -40,7 +40,8 @@ interface Props {
 
 export function KitCodeForm({ onRedeemed }: Props): ReactElement {
   const isOnline = useIsOnline();
-  const isSignedIn = useAccount() !== null;
+  const isSessionRevoked = useIsSessionRevoked();
+  const isSignedIn = useAccount() !== null && !isSessionRevoked;
   const redemption = useRedeemKit();
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -81,7 +82,7 @@ export function KitCodeForm({ onRedeemed }: Props): ReactElement {
           icon="cloud-off-outline"
           tone="warning"
           title="Linking a kit needs a connection"
-          message="Type the code now and we’ll keep it here."
+          message="Type the code now and we'll keep it here."
         />
       )}
       <Illustration
@@ -102,7 +103,7 @@ export function KitCodeForm({ onRedeemed }: Props): ReactElement {
         name="code"
         label="Code on the card"
         placeholder="XXXX-XXXX-XXXX-XXXX"
-        hint="Capitals, spaces and dashes don’t matter."
+        hint="Capitals, spaces and dashes don't matter."
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +14,7 @@ import { formatCount } from '@/lib/domain/formatCount';
 import { navigateBack } from '@/lib/navigation';
 
 import { describeSubscription } from './describeSubscription';
+import { KitBoxPicture } from './KitBoxPicture';
 
 export function KitLinkedScreen(): ReactElement {
   const { detail } = describeSubscription(
@@ -31,11 +30,7 @@ export function KitLinkedScreen(): ReactElement {
       title="Kit code"
       footer={<Button label="Continue" onPress={navigateBack} />}
     >
-      <Illustration
-        source={SCENE_ILLUSTRATIONS.paywall}
-        contentFit="cover"
-        className="max-h-56 min-h-28 flex-1"
-      />
+      <KitBoxPicture />
       <View aria-live="polite" className="gap-1">
         <Text role="heading" variant="title">
           Your kit is linked

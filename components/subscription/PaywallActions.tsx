@@ -12,7 +12,7 @@ import {
   type BillingAction,
 } from '@/hooks/useBilling';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useAccount } from '@/hooks/useSession';
+import { useAccount, useIsSessionRevoked } from '@/hooks/useSession';
 import { navigateBack } from '@/lib/navigation';
 
 import { PAYWALL_NOTICES, type PaywallNotice } from './paywallNotices';
@@ -25,7 +25,8 @@ const KIT_CODE_ACTION = {
 /** The price, the result of the last attempt, and the ways to unlock. */
 export function PaywallActions(): ReactElement {
   const isOnline = useIsOnline();
-  const isSignedIn = useAccount() !== null;
+  const isSessionRevoked = useIsSessionRevoked();
+  const isSignedIn = useAccount() !== null && !isSessionRevoked;
   const offer = useOffer();
   const billing = useBillingAction();
   const runningAction = billing.isPending ? billing.variables : null;

@@ -10,6 +10,9 @@ import type { PaidFeature } from '@/lib/domain/subscription/paidFeature';
 import { describeFreeIdentifications } from './describeSubscription';
 import { FEATURE_DESCRIPTIONS } from './featureDescriptions';
 
+const PICTURE_ASPECT_RATIO = 1170 / 660;
+const MAX_HEIGHT_FRACTION = 0.29;
+
 interface Props {
   feature?: PaidFeature;
 }
@@ -25,7 +28,13 @@ export function PaywallHero({ feature }: Props): ReactElement {
         source={SCENE_ILLUSTRATIONS.paywall}
         accessibilityLabel=""
         contentFit="cover"
-        style={{ height: Math.min(width / 2, height / 4) }}
+        contentPosition="top"
+        style={{
+          height: Math.min(
+            width / PICTURE_ASPECT_RATIO,
+            height * MAX_HEIGHT_FRACTION
+          ),
+        }}
       />
       <View className="gap-1 px-5 pt-3">
         <Text role="heading" variant="title" color="white">

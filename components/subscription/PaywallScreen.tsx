@@ -68,10 +68,12 @@ export function PaywallScreen({ feature, onUnlocked }: Props): ReactElement {
         </View>
       </ScrollView>
       <View
-        className="rounded-t-3xl bg-surface px-4 pt-4"
+        className="max-h-[60%] rounded-t-3xl border-t border-border bg-surface px-4 pt-4"
         style={[SHADOWS.raised, { paddingBottom: insets.bottom }]}
       >
-        <PaywallActions />
+        <ScrollView bounces={false}>
+          <PaywallActions />
+        </ScrollView>
       </View>
     </View>
   );

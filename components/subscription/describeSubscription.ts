@@ -32,7 +32,7 @@ export function describeFreeIdentifications(
 ): string {
   return remainingCount > 0
     ? `${remainingCount} of ${FREE_IDENTIFICATIONS_PER_MONTH} free identifications left this month.`
-    : `You’ve used your ${FREE_IDENTIFICATIONS_PER_MONTH} free identifications. More arrive on ${format(addMonths(now, 1), 'MMMM')} 1.`;
+    : `You've used your ${FREE_IDENTIFICATIONS_PER_MONTH} free identifications. More arrive on ${format(addMonths(now, 1), 'MMMM')} 1.`;
 }
 
 function formatDaysUntil(instant: number, now: number): string {
@@ -54,7 +54,7 @@ function getWarning(
   }
   if (subStatus === 'grace') {
     return {
-      title: 'Your last payment didn’t go through',
+      title: "Your last payment didn't go through",
       message: 'Update your payment method in the store to stay subscribed.',
     };
   }

@@ -19,12 +19,12 @@ export const PAYWALL_NOTICES: Record<
   offerFailed: {
     icon: 'alert-circle-outline',
     tone: 'danger',
-    title: 'The price didn’t load',
-    message: 'The store didn’t answer.',
+    title: "The price didn't load",
+    message: "The store didn't answer.",
   },
   unavailable: {
     icon: 'storefront-outline',
-    title: 'Store purchases aren’t available',
+    title: "Store purchases aren't available",
     message: 'A kit code unlocks everything for a year.',
   },
   pending: {
@@ -35,12 +35,12 @@ export const PAYWALL_NOTICES: Record<
   canceled: {
     icon: 'information-outline',
     title: 'Purchase canceled',
-    message: 'You weren’t charged.',
+    message: "You weren't charged.",
   },
   failed: {
     icon: 'alert-circle-outline',
     tone: 'danger',
-    title: 'That didn’t go through',
+    title: "That didn't go through",
     message: 'Try again. If you were charged, tap Restore.',
   },
   notFound: {

@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
-import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-
-import { getMockServerUrl, LOOPBACK_HOST } from '@/dev/config';
-import { connectEmulators } from '@/dev/connectEmulators';
+import { getMockServerUrl } from '@/dev/config';
 import { requestTestUser } from '@/dev/scenario';
 import { createSubscriptionsApi } from '@/lib/api/subscriptions';
 import { systemClock } from '@/lib/services/clock';
+
+import { connectTestUser } from './sync/connectTestUser';
 
 async function postToMockServer(path, body = {}) {
   const response = await fetch(`${getMockServerUrl()}${path}`, {
@@ -29,15 +26,10 @@ export function requestKitCode() {
 
 /** Signs a new user in to a new Firebase client. */
 export async function connectUser(kind = 'free', profile = {}) {
-  const { account, customToken } = await requestTestUser(kind, profile);
-  const firebase = connectEmulators(
-    LOOPBACK_HOST,
-    inMemoryPersistence,
-    randomUUID()
-  );
-  await signInWithCustomToken(firebase.auth, customToken);
+  const user = await requestTestUser(kind, profile);
+  const firebase = await connectTestUser(user);
   return {
-    userId: account.userId,
+    userId: user.account.userId,
     firebase,
     api: createSubscriptionsApi(firebase.functions, systemClock),
   };

@@ -80,7 +80,7 @@ test('warns of a failed payment in billing grace', () => {
     subStatus: 'grace',
   });
 
-  expect(warning.title).toBe('Your last payment didn’t go through');
+  expect(warning.title).toBe("Your last payment didn't go through");
 });
 
 test('shows a cached active status as ended after the offline grace', () => {

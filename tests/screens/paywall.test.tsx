@@ -1,0 +1,221 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { openPaywall } from '@/components/subscription/openPaywall';
+import { enterText, pressButton, renderApp } from '@/tests/helpers/renderApp';
+import { requestKitCode, savePurchase } from '@/tests/helpers/subscriptions';
+import { createSubscriptionsApi } from '@/lib/api/subscriptions';
+
+const PAYWALL_HEADING = { name: 'See what catches fish' };
+
+async function renderPaywallOverHome(scenario = {}) {
+  const app = await renderApp('/', { login: 'free', ...scenario });
+  await act(async () => openPaywall('analytics'));
+  await screen.findByRole('heading', PAYWALL_HEADING);
+  return app;
+}
+
+async function expectHomeScreen() {
+  await waitFor(() =>
+    expect(
+      screen.queryByText(PAYWALL_HEADING.name, { includeHiddenElements: true })
+    ).toBeNull()
+  );
+  expect(screen.getByRole('heading', { name: 'Riseform' })).toBeOnTheScreen();
+}
+
+async function submitKitCode(code) {
+  await enterText('Code on the card', code);
+  await pressButton('Link my kit');
+}
+
+describe('the paywall', () => {
+  test('shows the price that Billing reports', async () => {
+    await renderApp('/paywall');
+
+    expect(await screen.findByText('$29.99 a year')).toBeOnTheScreen();
+  });
+
+  test('opens with a general headline for an unknown feature', async () => {
+    await renderApp('/paywall?feature=unknown');
+
+    expect(
+      screen.getByRole('heading', { name: 'Get all of Riseform' })
+    ).toBeOnTheScreen();
+  });
+
+  test('closes without a purchase', async () => {
+    await renderPaywallOverHome({ isOnline: false });
+
+    await pressButton('Close');
+
+    await expectHomeScreen();
+  });
+
+  test('returns to the previous screen after a purchase', async () => {
+    await renderPaywallOverHome();
+
+    await pressButton('Subscribe');
+
+    await expectHomeScreen();
+  });
+
+  test('returns to the previous screen after a kit code', async () => {
+    await renderPaywallOverHome();
+
+    await pressButton('I have a kit code');
+    await submitKitCode(await requestKitCode());
+    await pressButton('Continue');
+
+    await expectHomeScreen();
+  });
+
+  test('restores a purchase that was made on another device', async () => {
+    const { services, setOnline } = await renderPaywallOverHome({
+      isOnline: false,
+    });
+    // An automatic status request could otherwise find the purchase first.
+    jest
+      .spyOn(services.billing, 'getStatus')
+      .mockRejectedValue(new Error('Request failure'));
+    await setOnline(true);
+    const api = createSubscriptionsApi(
+      services.firebase.functions,
+      services.clock
+    );
+    await api.verifyPurchase(await savePurchase({ store: 'googlePlay' }));
+
+    await pressButton('Restore purchase');
+
+    await expectHomeScreen();
+  });
+
+  test('says when there is nothing to restore', async () => {
+    await renderApp('/paywall', { login: 'free' });
+
+    await pressButton('Restore purchase');
+
+    expect(
+      await screen.findByText('No active subscription found')
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['pending', 'Waiting for approval'],
+    ['canceled', 'Purchase canceled'],
+    ['failed', "That didn't go through"],
+  ])('reports a %s purchase', async (purchaseOutcome, expectedText) => {
+    await renderApp('/paywall', { login: 'free', purchaseOutcome });
+
+    await pressButton('Subscribe');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('has no Subscribe button when the store is unavailable', async () => {
+    await renderApp('/paywall', {
+      login: 'free',
+      purchaseOutcome: 'unavailable',
+    });
+
+    await screen.findByText("Store purchases aren't available");
+
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+  });
+
+  test('loads the price again after a failure', async () => {
+    const { services, setOnline } = await renderApp('/paywall', {
+      isOnline: false,
+    });
+    jest
+      .spyOn(services.billing, 'getOffer')
+      .mockRejectedValueOnce(new Error('Store failure'));
+    await setOnline(true);
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('$29.99 a year')).toBeOnTheScreen();
+  });
+
+  test('asks for a connection when offline', async () => {
+    await renderApp('/paywall', { isOnline: false });
+
+    expect(
+      screen.getByText('Subscribing needs a connection')
+    ).toBeOnTheScreen();
+  });
+
+  test('leads a signed-out user to sign-in', async () => {
+    await renderApp('/paywall');
+
+    await pressButton('Sign in to subscribe');
+
+    expect(
+      await screen.findByRole('button', { name: /Google/ })
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('the kit code screen', () => {
+  test.each([
+    ['an incomplete', 'ACDE-FHJK', /This has 8/],
+    ['an unknown', 'XXXX-XXXX-XXXX-XXXX', /We don't recognize that code/],
+  ])('names the problem with %s code', async (_, code, expectedMessage) => {
+    await renderApp('/kit-code', { login: 'free' });
+
+    await submitKitCode(code);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('asks for a connection when offline', async () => {
+    await renderApp('/kit-code', { login: 'free', isOnline: false });
+
+    expect(
+      screen.getByText('Linking a kit needs a connection')
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Link my kit' })).toBeDisabled();
+  });
+
+  test('keeps a typed code across a restart', async () => {
+    const { restartApp } = await renderApp('/kit-code', {
+      login: 'free',
+      isOnline: false,
+    });
+    await enterText('Code on the card', 'acde fhjk');
+
+    await restartApp('/kit-code');
+
+    expect(await screen.findByDisplayValue('acde fhjk')).toBeOnTheScreen();
+  });
+
+  test('succeeds on a retry after the response was lost', async () => {
+    await renderApp('/kit-code', { login: 'free' });
+    const code = await requestKitCode();
+    const sendRequest = globalThis.fetch;
+    const fetchSpy = jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (url, request) => {
+        const response = await sendRequest(url, request);
+        if (String(url).endsWith('/redeemKit'))
+          throw new TypeError('Network request failed');
+        return response;
+      });
+    await submitKitCode(code);
+    await screen.findByText(/We couldn't check your code/);
+    fetchSpy.mockRestore();
+
+    await pressButton('Link my kit');
+
+    expect(await screen.findByText('Your kit is linked')).toBeOnTheScreen();
+  });
+
+  test('leads a signed-out user to sign-in', async () => {
+    await renderApp('/kit-code');
+
+    await pressButton('Sign in to link your kit');
+
+    expect(
+      await screen.findByRole('button', { name: /Google/ })
+    ).toBeOnTheScreen();
+  });
+});
