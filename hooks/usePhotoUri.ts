@@ -9,7 +9,7 @@ import { useSyncTask } from './useSync';
 /** The other device may not have uploaded the photo yet. */
 const MISSING_PHOTO_POLL_MS = 30_000;
 
-export interface PhotoUri {
+interface PhotoUri {
   uri: string | null;
   status: 'none' | 'loading' | 'ready' | 'unavailable';
 }
