@@ -67,11 +67,13 @@ export function PinPickerSheet({
       {/* On a small phone, these would push the field under the keyboard. */}
       <View className={isKeyboardVisible ? 'hidden' : 'gap-3'}>
         <GpsOptions initialPrompt={prompt} onSelect={onSelect} />
+      </View>
+      {!isKeyboardVisible && (
         <PinMap
           position={typed.position ?? origin}
           onChange={(pin) => setText(formatCoordinates(pin))}
         />
-      </View>
+      )}
       <TextField
         label="Coordinates"
         icon="map-marker-outline"

@@ -11,6 +11,8 @@ const ROW_COUNT = 10;
 const VIEWPORT_PADDING_RATIO = 0.15;
 /** Items that are nearer to each other than this are in one spot, which no zoom level separates. */
 const SAME_SPOT_DISTANCE_KM = 0.05;
+const MIN_SPAN_DEGREES = 0.0001;
+const EXPANSION_PADDING_RATIO = 0.4;
 
 /** A cluster's marker is at its first item, and so on the water. */
 export type Cluster<Item> = Item[];
@@ -31,16 +33,20 @@ function groupByCell<Item extends Position>(
   bounds: Bounds,
   spacing: Spacing
 ): Cluster<Item>[] {
+  const { south, west, north, east } = bounds;
   const cellHeight = roundToPowerOfTwo(spacing.height);
   const cellWidth = roundToPowerOfTwo(spacing.width);
   const columnCount = Math.ceil(360 / cellWidth) + 1;
   const clustersByCellIndex = new Map<number, Cluster<Item>>();
 
+  // Hermes inlines no calls, so this loop makes as few as it can.
   for (const item of items) {
-    if (!containsPosition(bounds, item)) continue;
-    const cellIndex =
-      Math.floor(item.lat / cellHeight) * columnCount +
-      Math.floor(item.lon / cellWidth);
+    const { lat, lon } = item;
+    if (lat < south || lat > north) continue;
+    if ((lon < west || lon > east) && !containsPosition(bounds, item)) continue;
+    const rowIndex = ((lat + 90) / cellHeight) | 0;
+    const columnIndex = ((lon + 180) / cellWidth) | 0;
+    const cellIndex = rowIndex * columnCount + columnIndex;
     const cluster = clustersByCellIndex.get(cellIndex);
     if (cluster) cluster.push(item);
     else clustersByCellIndex.set(cellIndex, [item]);
@@ -100,5 +106,10 @@ export function getExpansionBounds(cluster: Cluster<Position>): Bounds | null {
     { lat: bounds.south, lon: bounds.west },
     { lat: bounds.north, lon: bounds.east }
   );
-  return diagonalKm < SAME_SPOT_DISTANCE_KM ? null : padBounds(bounds, 0.4);
+  if (diagonalKm < SAME_SPOT_DISTANCE_KM) return null;
+
+  // Items on one meridian or parallel enclose no area.
+  const north = Math.max(bounds.north, bounds.south + MIN_SPAN_DEGREES);
+  const east = Math.max(bounds.east, bounds.west + MIN_SPAN_DEGREES);
+  return padBounds({ ...bounds, north, east }, EXPANSION_PADDING_RATIO);
 }

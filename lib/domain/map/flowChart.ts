@@ -53,12 +53,10 @@ export function plotFlowChart(
   return {
     linePath: createAreaPath.lineY1()(points) ?? '',
     areaPath: createAreaPath(points) ?? '',
-    flowTicks: getY
-      .ticks(3)
-      .map((flowCfs) => ({
-        offset: getY(flowCfs),
-        label: formatNumber(flowCfs, UNITS.cubicFootPerSecond),
-      })),
+    flowTicks: getY.ticks(3).map((flowCfs) => ({
+      offset: getY(flowCfs),
+      label: formatNumber(flowCfs, UNITS.cubicFootPerSecond),
+    })),
     dayTicks: getX
       .ticks(7)
       .map((date) => ({ offset: getX(date), label: format(date, 'EEE') })),

@@ -53,7 +53,7 @@ export function addPost(
   queue: ReportQueue,
   request: ReportRequest
 ): ReportQueue {
-  const posts = queue.posts.filter(
+  const posts = removePost(queue, request.id).posts.filter(
     (post) =>
       post.refusal === null ||
       request.observedAt - post.request.observedAt < REPORT_LIFETIME_MS
