@@ -16,7 +16,9 @@ const themeColors = Object.fromEntries(
 );
 
 const config: Config = {
-  content: [path.join(__dirname, '{app,components}/**/*.{ts,tsx}')],
+  content: ['app', 'components'].map((directory) =>
+    path.join(__dirname, directory, '**/*.{ts,tsx}')
+  ),
   darkMode: 'class',
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require('nativewind/preset')],

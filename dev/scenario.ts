@@ -24,6 +24,8 @@ export interface Scenario {
   now?: number;
   location?: FakeLocationState;
   camera?: FakeCameraState;
+  /** False imitates a build without a Google Maps key. */
+  hasMapsKey?: boolean;
   purchaseOutcome?: FakePurchaseOutcome;
   /** Saved on the device, and not yet synced. */
   records?: RecordInput[];

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AccountNotice } from '@/components/account/AccountNotice';
+import { LikelyHatches } from '@/components/guide/LikelyHatches';
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { IdentifyCard } from '@/components/home/IdentifyCard';
@@ -35,6 +36,7 @@ export default function HomeScreen(): ReactElement {
             variant="secondary"
             onPress={() => router.push('/catches/new')}
           />
+          <LikelyHatches />
           <HomeTiles />
         </View>
       </ScrollView>

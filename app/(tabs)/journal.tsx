@@ -2,12 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Analytics } from '@/components/analytics/Analytics';
+import { CatchLog } from '@/components/catches/CatchLog';
 import { HatchLog } from '@/components/hatches/HatchLog';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
 
-const SECTIONS = [{ value: 'hatches', label: 'Hatch Log', Content: HatchLog }];
+const SECTIONS = [
+  { value: 'hatches', label: 'Hatch Log', Content: HatchLog },
+  { value: 'catches', label: 'Catch Log', Content: CatchLog },
+  { value: 'analytics', label: 'Analytics', Content: Analytics },
+];
 
 export default function JournalScreen(): ReactElement {
   const params = useLocalSearchParams();

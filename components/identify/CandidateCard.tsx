@@ -31,7 +31,7 @@ interface Props {
 /** Rounds down, so that a value under the threshold never reads as reaching it. */
 function formatConfidence(confidence: number): string {
   const percent = Math.min(99, Math.floor(confidence * 100));
-  return percent === 0 ? 'Under 1%' : `${percent}%`;
+  return percent === 0 ? 'Under 1%' : `${percent}% likely`;
 }
 
 export function CandidateCard({
@@ -67,26 +67,28 @@ export function CandidateCard({
     <ChoiceCard
       label={[name, formatConfidence(confidence), ...features].join(', ')}
       picture={
-        <Illustration
-          source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}
-          className="h-[88px] w-[104px]"
-        />
+        <View className="items-center gap-1">
+          <Illustration
+            source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}
+            className="h-[78px] w-[104px]"
+          />
+          <View>
+            <Badge
+              label={formatConfidence(confidence)}
+              tone={
+                confidence >= CONFIDENCE_THRESHOLD
+                  ? 'success'
+                  : 'muted-foreground'
+              }
+            />
+          </View>
+        </View>
       }
       isSelected={selectedStage !== null}
       onSelect={() => onSelect(specimen.stage)}
       footer={stagePicker}
     >
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant="subheading" className="shrink">
-          {name}
-        </Text>
-        <Badge
-          label={formatConfidence(confidence)}
-          tone={
-            confidence >= CONFIDENCE_THRESHOLD ? 'success' : 'muted-foreground'
-          }
-        />
-      </View>
+      <Text variant="subheading">{name}</Text>
       {features.map((feature) => (
         <View key={feature} className="flex-row gap-1.5">
           <Text variant="detail" color="muted-foreground">

@@ -13,7 +13,7 @@ import {
 
 const RISE_DESCRIPTIONS: Record<RiseType, string> = {
   none: 'Flat water. Fish are holding deep.',
-  subsurface: 'Backs and tails show, but no noses. Feeding is subsurface.',
+  subsurface: 'Subsurface takes: backs and tails, but no noses.',
   sipping: 'Quiet rings, often with a bubble.',
   splashy: 'Quick, noisy takes that throw spray.',
   leaping: 'Whole fish out of the water.',

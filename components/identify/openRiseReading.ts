@@ -5,7 +5,7 @@ import type { Specimen } from '@/lib/domain/specimen';
 
 export function openRiseReading(
   { insectId, stage }: Specimen,
-  traits?: { hookSize: number; color: BodyColor }
+  traits?: { hatchId: string; hookSize: number; color: BodyColor }
 ): void {
   router.push({
     pathname: '/identify/rise',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { WarmWaterBanner } from '@/components/catches/WarmWaterBanner';
 import { SaveHatchButton } from '@/components/hatches/SaveHatchButton';
 import { Button } from '@/components/ui/Button';
 import { RecordsGate } from '@/components/ui/RecordsGate';
@@ -8,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useFlyInventory } from '@/hooks/useFlyInventory';
+import { useProbableHatch, useWaterReading } from '@/hooks/useHatchConditions';
 import { useIdentification } from '@/hooks/useIdentification';
 import { useIdentifyState } from '@/hooks/useIdentifyFlow';
 import { matchFlies, type MatchQuery } from '@/lib/domain/matching/matchFlies';
@@ -26,7 +28,11 @@ export function MatchScreen({
   const catalog = useCatalog();
   const inventory = useFlyInventory();
   const [chosenQuery, setChosenQuery] = useState(initialQuery);
-  const query = chosenQuery;
+  const probable = useProbableHatch(chosenQuery);
+  const waterTempC = useWaterReading()?.waterTempC ?? null;
+  const query = probable
+    ? { ...chosenQuery, hookSize: probable.hookSize, color: probable.color }
+    : chosenQuery;
   const identification = useIdentification(query);
   const { photo } = useIdentifyState();
 
@@ -46,7 +52,12 @@ export function MatchScreen({
         />
       }
     >
-      <MatchSummary observation={query} hatchName={undefined} result={result} />
+      <WarmWaterBanner waterTempC={waterTempC} />
+      <MatchSummary
+        observation={query}
+        hatchName={probable?.hatch.name}
+        result={result}
+      />
       <MatchChips
         query={query}
         onChange={(changes) => setChosenQuery({ ...chosenQuery, ...changes })}

@@ -6,7 +6,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SHADOWS } from '@/lib/theme/tokens';
+import { MAX_TITLE_FONT_SCALE, SHADOWS } from '@/lib/theme/tokens';
 
 import { TabBarBackground } from './TabBarBackground';
 import {
@@ -78,7 +78,11 @@ export function TabBar({
           size={25}
           color={color}
         />
-        <Text variant="caption" color={color} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="caption"
+          color={color}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {tab.label}
         </Text>
       </Touchable>

@@ -81,7 +81,7 @@ export function Viewfinder({
         </View>
       </GestureDetector>
       <ZoomControls
-        hint="Blurry up close? Back off and zoom in."
+        hint="Blurry? Back off and zoom in."
         onZoomOut={() => changeZoom(-ZOOM_STEP)}
         onZoomIn={() => changeZoom(ZOOM_STEP)}
       />

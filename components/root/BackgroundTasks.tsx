@@ -1,6 +1,8 @@
 import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
+import { useConditionsBackfill } from '@/hooks/useConditionsBackfill';
 import { useModelUpdates } from '@/hooks/useModelUpdates';
 import { useGalleryRecovery } from '@/hooks/usePhotoImport';
+import { useReportSender } from '@/hooks/useReportSender';
 import { useSubscriptionLifecycle } from '@/hooks/useSubscriptionLifecycle';
 import { useSyncLifecycle } from '@/hooks/useSyncLifecycle';
 
@@ -11,5 +13,7 @@ export function BackgroundTasks(): null {
   useModelUpdates();
   useGalleryRecovery();
   useSubscriptionLifecycle();
+  useReportSender();
+  useConditionsBackfill();
   return null;
 }

@@ -23,17 +23,20 @@ interface Props extends FieldProps {
   instant: number;
   /** The offset at which the date and time are shown and edited. */
   utcOffsetMinutes: number;
+  isDateOnly?: boolean;
   onChange: (instant: number) => void;
 }
 
 export function DateTimeField({
   instant,
   utcOffsetMinutes,
+  isDateOnly = false,
   onChange,
   ...fieldProps
 }: Props): ReactElement {
   const { DateTimePicker } = useServices();
   const [openMode, setOpenMode] = useState<Mode | null>(null);
+  const parts = isDateOnly ? PARTS.slice(0, 1) : PARTS;
 
   function togglePicker(mode: Mode): void {
     Keyboard.dismiss();
@@ -43,7 +46,7 @@ export function DateTimeField({
   return (
     <Field {...fieldProps}>
       <View className="flex-row flex-wrap gap-x-2">
-        {PARTS.map(({ mode, icon, pattern }) => (
+        {parts.map(({ mode, icon, pattern }) => (
           <Chip
             key={mode}
             role="button"

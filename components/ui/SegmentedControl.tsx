@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAX_TITLE_FONT_SCALE } from '@/lib/theme/tokens';
+
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -43,6 +45,7 @@ export function SegmentedControl<Value extends string>({
             >
               <Text
                 variant="label"
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
                 color={isSelected ? 'primary-foreground' : 'foreground'}
                 className="text-center"
               >

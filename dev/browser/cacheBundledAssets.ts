@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 
-import { startLiteRt } from './browserModelRuntime';
+import { startBrowserLiteRt } from './browserModelRuntime';
 
 const assetContext = require.context(
   '../../assets',
@@ -17,6 +17,6 @@ export async function cacheBundledAssets(): Promise<void> {
   await Promise.all([
     navigator.serviceWorker.register('/assetServiceWorker.js'),
     cache.addAll(uris),
-    startLiteRt(),
+    startBrowserLiteRt(),
   ]);
 }

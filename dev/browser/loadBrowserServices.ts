@@ -23,6 +23,7 @@ import { browserSharing } from './browserSharing';
 import { browserSignInProvider } from './browserSignInProvider';
 import { browserStorage } from './browserStorage';
 import { cacheBundledAssets } from './cacheBundledAssets';
+import { browserMap } from './map/browserMap';
 
 declare global {
   interface Window {
@@ -65,6 +66,7 @@ function createBrowserServices(scenario: Scenario): Services {
     getBundledModelUri: async () => Asset.fromModule(bundledModel).uri,
     imageEditor: browserImageEditor,
     location: createFakeLocation(clock, scenario.location),
+    map: scenario.hasMapsKey === false ? null : browserMap,
     mediaStore: createFakeMediaStore(mockServerUrl),
     modelRuntime: browserModelRuntime,
     sharing: browserSharing,

@@ -7,8 +7,8 @@ import {
 } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-// Firestore's warnings print the whole failed request, with its positions and notes.
-setLogLevel('error');
+// Firestore logs each failed request whole, with its positions and notes.
+setLogLevel('silent');
 
 export interface FirebaseConnection {
   auth: Auth;

@@ -9,6 +9,7 @@ import type { Gallery } from './gallery';
 import type { ImageEditor } from './imageEditor';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationProvider } from './location';
+import type { MapService } from './map';
 import type { MediaStore } from './mediaStore';
 import type { ModelRuntime } from './modelRuntime';
 import type { Sharing } from './sharing';
@@ -28,6 +29,8 @@ export interface Services {
   getBundledModelUri(): Promise<string>;
   imageEditor: ImageEditor;
   location: LocationProvider;
+  /** Null when the build has no Maps key. */
+  map: MapService | null;
   mediaStore: MediaStore;
   modelRuntime: ModelRuntime;
   sharing: Sharing;

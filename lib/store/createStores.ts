@@ -9,6 +9,7 @@ import { createCatalogStore, type CatalogStore } from './catalogStore';
 import { createConnectionStore, type ConnectionStore } from './connectionStore';
 import { createRecordStore } from './recordStore';
 import type { RecordStore } from './recordStoreTypes';
+import { loadRegionStore, type RegionStore } from './regionStore';
 import { loadSessionStore, type SessionStore } from './sessionStore';
 import { createSyncStore, type SyncStore } from './syncStore';
 import { loadUsageStore, type UsageStore } from './usageStore';
@@ -18,6 +19,7 @@ export interface Stores {
   connection: ConnectionStore;
   learnSettings: LearnSettingsStore;
   records: RecordStore;
+  region: RegionStore;
   session: SessionStore;
   sync: SyncStore;
   usage: UsageStore;
@@ -28,8 +30,9 @@ export async function createStores(services: Services): Promise<Stores> {
   const connection = createConnectionStore(services.connectivity);
   const records = createRecordStore(services);
   const remoteRecords = createRemoteRecords(services.firebase.firestore);
-  const [learnSettings, session, usage] = await Promise.all([
+  const [learnSettings, region, session, usage] = await Promise.all([
     loadLearnSettingsStore(services.storage),
+    loadRegionStore(services.storage),
     loadSessionStore(services.storage),
     loadUsageStore(services),
   ]);
@@ -39,6 +42,7 @@ export async function createStores(services: Services): Promise<Stores> {
     connection,
     learnSettings,
     records,
+    region,
     session,
     sync: createSyncStore(
       { ...services, remoteRecords },

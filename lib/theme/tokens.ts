@@ -77,7 +77,7 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 2;
-/** The largest text styles grow less, as the system's own do. */
+/** Titles, tab labels and segment labels grow less, as the system's own do. */
 export const MAX_TITLE_FONT_SCALE = 1.3;
 export const SCREEN_PADDING = 16;
 

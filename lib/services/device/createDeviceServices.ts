@@ -18,6 +18,7 @@ import { deviceSharing } from './deviceSharing';
 import { deviceSignInProvider } from './deviceSignInProvider';
 import { deviceStorefront } from './deviceStorefront';
 import { getBundledModelUri } from './getBundledModelUri';
+import { createDeviceMap } from './map/createDeviceMap';
 
 export function createDeviceServices(firebase: FirebaseConnection): Services {
   return {
@@ -32,6 +33,7 @@ export function createDeviceServices(firebase: FirebaseConnection): Services {
     getBundledModelUri,
     imageEditor: deviceImageEditor,
     location: deviceLocation,
+    map: createDeviceMap(),
     mediaStore: createMediaStore(firebase.functions),
     modelRuntime: deviceModelRuntime,
     sharing: deviceSharing,
