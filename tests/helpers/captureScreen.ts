@@ -19,10 +19,11 @@ const SMALL_PHONE = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
 /** Shows the content that a phone reaches by scrolling. */
 const FULL_PAGE = { ...LARGE_PHONE, height: 1700 };
 
-/** Imitates the phone's largest text size, which a browser lacks. Tab labels limit their own scale. */
+/** Imitates the phone's largest text size, which a browser lacks. */
 const LARGE_TEXT_STYLE = `
-  div[dir=auto]:not([aria-hidden], [role=tab] *) { zoom: ${MAX_FONT_SCALE}; }
-  [class*='text-[28px]'], [class*='text-[40px]'] { zoom: ${MAX_TITLE_FONT_SCALE} !important; }`;
+  :is(div, h1)[dir=auto]:not([aria-hidden]) { zoom: ${MAX_FONT_SCALE}; }
+  [class*='text-[28px]'], [class*='text-[40px]'],
+  :is([role=tab], [role=radiogroup].rounded-full) [dir=auto]:not([aria-hidden]) { zoom: ${MAX_TITLE_FONT_SCALE} !important; }`;
 
 async function applyVariant(
   page,
@@ -30,9 +31,11 @@ async function applyVariant(
   { width, height, insets },
   colorScheme
 ) {
+  await page.emulateMedia({ colorScheme });
+  // react-native-web misses a theme change that shares a frame with a resize.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.waitForFunction(() =>
     [...document.images].every(

@@ -11,14 +11,15 @@ import { createFakeClock } from '@/dev/fakes/createFakeClock';
 import { createFakeConnectivity } from '@/dev/fakes/createFakeConnectivity';
 import { createFakeLocation } from '@/dev/fakes/createFakeLocation';
 import type { Scenario } from '@/dev/scenario';
-import { nodeModelRuntime } from '@/functions/src/secondOpinion/inference/nodeModelRuntime';
 import { sharpImageEditor } from '@/functions/src/secondOpinion/inference/sharpImageEditor';
 import { createMediaStore } from '@/lib/api/media';
 import { APP_REDIRECT_URI } from '@/lib/domain/signIn';
 
+import { fakeMap } from './fakeMap';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage } from './memoryStorage';
 import { NYMPH_ILLUSTRATION_PATH } from './testPhotos';
+import { workerModelRuntime } from './workerModelRuntime';
 
 /** The services of one device: fakes for its hardware, the real model, and the emulators. */
 export function createTestServices(scenario: Scenario = {}) {
@@ -51,8 +52,9 @@ export function createTestServices(scenario: Scenario = {}) {
     getBundledModelUri: async () => 'assets/model/classifier.tflite',
     imageEditor: sharpImageEditor,
     location: createFakeLocation(clock, scenario.location),
+    map: scenario.hasMapsKey === false ? null : fakeMap,
     mediaStore: createMediaStore(firebase.functions),
-    modelRuntime: nodeModelRuntime,
+    modelRuntime: workerModelRuntime,
     sharing: {
       shareJsonFile: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),

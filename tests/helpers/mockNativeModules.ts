@@ -14,6 +14,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('react-native-maps', () =>
+  jest.requireActual('./reactNativeMapsMock')
+);
 jest.mock('expo-crypto', () => jest.requireActual('./expoCryptoMock'));
 jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 jest.mock('expo-localization', () => ({

@@ -1,8 +1,15 @@
-/** Picks `buffer` in the browser preview's gallery. */
-export async function pickGalleryPhoto(page, buffer) {
+import type { Page } from '@playwright/test';
+
+/** Picks `photo`, a file path or its bytes, in the browser preview's gallery. */
+export async function pickGalleryPhoto(
+  page: Page,
+  photo: string | Buffer
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /gallery/i }).click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  const file =
+    typeof photo === 'string'
+      ? photo
+      : { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo };
+  await (await fileChooser).setFiles(file);
 }

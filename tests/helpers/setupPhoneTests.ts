@@ -10,6 +10,9 @@ jest.mock('@/components/root/routeContext', () => ({
     .getMockContext('app'),
 }));
 
+// React Native defines this global at startup.
+globalThis.navigator ??= { product: 'ReactNative' };
+
 // The first call of a Cloud Function starts its process in the emulator.
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -29,7 +29,7 @@ describe('for a subscriber', () => {
     });
   });
 
-  test('stores nothing but the request count', async () => {
+  test("adds only the request count to the user's data", async () => {
     const { userId } = user.account;
     const collections = await adminFirestore
       .doc(`users/${userId}`)
@@ -39,7 +39,10 @@ describe('for a subscriber', () => {
       .where('userId', '==', userId)
       .get();
 
-    expect(collections.map(({ id }) => id)).toEqual(['rateLimits']);
+    expect(collections.map(({ id }) => id)).toEqual([
+      'kitGrants',
+      'rateLimits',
+    ]);
     expect(media.size).toBe(0);
   });
 
