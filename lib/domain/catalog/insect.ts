@@ -28,6 +28,9 @@ const stageGuideSchema = z.object({
   /** Distinguish the specimen from other insects. */
   features: z.array(textSchema).length(2),
   lifeCycle: textSchema,
+  lookAlikes: z
+    .array(z.object({ specimen: specimenSchema, difference: textSchema }))
+    .min(1),
 });
 export type StageGuide = z.infer<typeof stageGuideSchema>;
 
@@ -40,8 +43,5 @@ export const insectSchema = z.object({
   hookSizeRange: hookSizeRangeSchema,
   colors: z.array(bodyColorSchema).min(1),
   stageGuides: z.array(stageGuideSchema),
-  lookAlikes: z.array(
-    z.object({ specimen: specimenSchema, difference: textSchema })
-  ),
 });
 export type Insect = z.infer<typeof insectSchema>;

@@ -82,3 +82,13 @@ export function rankLikelyHatches(
     })
     .sort((left, right) => right.score - left.score);
 }
+
+/** Returns the hatches of `conditions.month`, most likely first. */
+export function listHatchesInSeason(
+  catalog: Catalog,
+  conditions: HatchConditions
+): NamedHatch[] {
+  return rankLikelyHatches(catalog, conditions)
+    .filter(({ isInSeason }) => isInSeason)
+    .map(({ hatch }) => hatch);
+}

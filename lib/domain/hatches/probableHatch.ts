@@ -5,7 +5,7 @@ import type { NamedHatch } from '../catalog/namedHatch';
 import { getColorDistance } from '../matching/colorDistance';
 import type { Observation } from '../matching/observation';
 import type { Stage } from '../specimen';
-import { type HatchConditions, rankLikelyHatches } from './likelyHatches';
+import { type HatchConditions, listHatchesInSeason } from './likelyHatches';
 
 export interface ProbableHatch {
   hatch: NamedHatch;
@@ -36,16 +36,19 @@ function fitsObservation(
 
 /**
  * Returns the most likely in-season hatch that fits `observation`, or null.
- * An exact fit takes precedence over an approximate one.
+ * `chosenHatchId` is tried first, in any season or region. An exact fit takes
+ * precedence over an approximate one.
  */
 export function findProbableHatch(
   catalog: Catalog,
   observation: Observation,
-  conditions: HatchConditions
+  conditions: HatchConditions | null,
+  chosenHatchId?: string
 ): ProbableHatch | null {
-  const hatches = rankLikelyHatches(catalog, conditions)
-    .filter(({ isInSeason }) => isInSeason)
-    .map(({ hatch }) => hatch);
+  const hatches = [
+    ...catalog.hatches.filter(({ id }) => id === chosenHatchId),
+    ...(conditions ? listHatchesInSeason(catalog, conditions) : []),
+  ];
   const hatch =
     hatches.find((candidate) => fitsObservation(candidate, observation, 0)) ??
     hatches.find((candidate) => fitsObservation(candidate, observation, 1));

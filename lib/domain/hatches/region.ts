@@ -28,7 +28,7 @@ interface RegionBounds {
 }
 
 /** Approximate bounding boxes in degrees. A region is the union of its boxes. */
-const REGION_BOUNDS: readonly RegionBounds[] = [
+export const REGION_BOUNDS: readonly RegionBounds[] = [
   { region: 'northeast', south: 38, north: 47.5, west: -82, east: -66.9 },
   { region: 'southeast', south: 33.7, north: 38, west: -87, east: -78 },
   { region: 'midwest', south: 41.5, north: 49, west: -97, east: -82 },

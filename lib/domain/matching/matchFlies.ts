@@ -4,7 +4,7 @@ import type { Catalog } from '../catalog/catalog';
 import type { FlyInventory } from '../flyBox/flyInventory';
 import { MAX_MATCHED_FLY_COUNT } from '../records/hatch';
 import type { Observation } from './observation';
-import { isSamePattern, type MatchedFly, rankFlies } from './rankFlies';
+import { type MatchedFly, rankFlies, takeBestOfEachPattern } from './rankFlies';
 import { getRig, type Rig } from './rig';
 
 export interface MatchQuery extends Observation {
@@ -20,19 +20,6 @@ export interface MatchResult {
   flies: MatchedFly[];
 }
 
-function takeBestOfEachPattern(rankedFlies: MatchedFly[]): MatchedFly[] {
-  const bestFlies: MatchedFly[] = [];
-  for (const { fly, slot } of rankedFlies) {
-    if (!bestFlies.some((best) => isSamePattern(best.fly, fly))) {
-      bestFlies.push({ fly, slot });
-    }
-    if (bestFlies.length === MAX_MATCHED_FLY_COUNT) {
-      break;
-    }
-  }
-  return bestFlies;
-}
-
 export function matchFlies(
   catalog: Catalog,
   inventory: FlyInventory,
@@ -40,7 +27,10 @@ export function matchFlies(
 ): MatchResult {
   const advice = getAdvice(catalog, query.specimen, query.riseType);
   const [presentation] = advice.presentations;
-  const flies = takeBestOfEachPattern(rankFlies(inventory, advice, query));
+  const flies = takeBestOfEachPattern(
+    rankFlies(inventory, advice, query),
+    MAX_MATCHED_FLY_COUNT
+  );
   const rig = getRig(catalog, presentation, flies[0].fly.hookSize);
   return {
     presentation,

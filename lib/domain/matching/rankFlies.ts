@@ -39,3 +39,19 @@ export function rankFlies(
 export function isSamePattern(left: Fly, right: Fly): boolean {
   return left.name.toLowerCase() === right.name.toLowerCase();
 }
+
+export function takeBestOfEachPattern(
+  rankedFlies: MatchedFly[],
+  maxCount: number
+): MatchedFly[] {
+  const bestFlies: MatchedFly[] = [];
+  for (const { fly, slot } of rankedFlies) {
+    if (!bestFlies.some((best) => isSamePattern(best.fly, fly))) {
+      bestFlies.push({ fly, slot });
+    }
+    if (bestFlies.length === maxCount) {
+      break;
+    }
+  }
+  return bestFlies;
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { OptionSheet } from '@/components/catches/OptionSheet';
+import { Button } from '@/components/ui/Button';
+import { useLocateRegion, useRegion } from '@/hooks/useRegion';
+
+import { LocateNotice } from './LocateNotice';
+import { REGION_OPTIONS } from './regionOptions';
+
+/** Sets the region of the likely and probable hatches. */
+export function RegionSheet({
+  onClose,
+}: {
+  onClose: () => void;
+}): ReactElement {
+  const { region, chooseRegion } = useRegion();
+  const { data: outcome, isPending, mutate } = useLocateRegion();
+
+  function handleLocate(): void {
+    mutate(undefined, {
+      onSuccess(newOutcome) {
+        if (newOutcome === 'located') onClose();
+      },
+    });
+  }
+
+  return (
+    <OptionSheet
+      title="Choose a region"
+      header={
+        <>
+          <Button
+            label="Use my location"
+            icon="crosshairs-gps"
+            isLoading={isPending}
+            onPress={handleLocate}
+          />
+          {outcome && <LocateNotice outcome={outcome} />}
+        </>
+      }
+      options={REGION_OPTIONS}
+      value={region}
+      onSelect={chooseRegion}
+      onClose={onClose}
+    />
+  );
+}
