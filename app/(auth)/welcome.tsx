@@ -23,6 +23,7 @@ export default function WelcomeScreen(): ReactElement {
   const { activeProviderId, failure, startSignIn, skipSignIn } =
     useSignIn(navigateBack);
   const noticeCause = isOnline ? failure : 'offline';
+  const skipAction = { label: 'Skip for now', onPress: skipSignIn };
 
   return (
     <View className="flex-1 bg-navy" style={{ paddingTop: insets.top }}>
@@ -59,11 +60,11 @@ export default function WelcomeScreen(): ReactElement {
                 onPress={() => startSignIn(id)}
               />
             ))}
-            <TextButton
-              label="Skip for now"
-              color="white"
-              onPress={skipSignIn}
-            />
+            {isOnline ? (
+              <TextButton {...skipAction} color="white" />
+            ) : (
+              <Button {...skipAction} variant="accent" className="mb-2" />
+            )}
           </View>
         </View>
       </ScrollView>

@@ -1,7 +1,6 @@
 import { getPhotoPath } from '@/lib/domain/records/fields';
 import type { StorageServices } from '@/lib/storage/commitChanges';
-
-const KEYS_PER_READ = 200;
+import { KEYS_PER_READ } from '@/lib/storage/loadPartition';
 
 /** Matches a photo key wherever a record or a draft of any shape stores it. */
 const ID_PATTERN = /[\w-]+/g;

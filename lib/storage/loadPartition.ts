@@ -15,7 +15,7 @@ import {
 } from './storedValues';
 
 /** The JavaScript thread handles input between two reads. */
-const KEYS_PER_READ = 200;
+export const KEYS_PER_READ = 200;
 
 export async function listOwnerKeys(
   storage: KeyValueStorage,
