@@ -51,7 +51,7 @@ export function Input({
           onBlur?.(event);
         }}
         className={clsx(
-          'min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground placeholder:text-muted-foreground',
+          'min-w-0 flex-1 py-3 font-inter text-[16px] text-foreground',
           props.multiline ? 'min-h-24' : 'min-h-12'
         )}
         {...props}

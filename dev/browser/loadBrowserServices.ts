@@ -1,3 +1,5 @@
+import './preview.css';
+
 import { Asset } from 'expo-asset';
 import { browserLocalPersistence } from 'firebase/auth';
 

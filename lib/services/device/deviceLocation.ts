@@ -15,8 +15,13 @@ export const deviceLocation: LocationProvider = {
 
   async watchPosition(listener) {
     const subscription = await watchPositionAsync(
-      // With no minimum distance, a stationary phone still reports improving accuracy.
-      { accuracy: Accuracy.High, distanceInterval: 0 },
+      {
+        accuracy: Accuracy.High,
+        // With no minimum distance, a stationary phone still reports improving accuracy.
+        distanceInterval: 0,
+        // Android would ask to enable network location on each watch, even with GPS on.
+        mayShowUserSettingsDialog: false,
+      },
       ({ coords, timestamp }) =>
         listener({
           lat: coords.latitude,
