@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { CatchFlyPicture } from '@/components/catches/CatchFlyPicture';
 import { PRESSURE_TREND_ICONS } from '@/components/catches/conditions/conditionDescriptions';
 import { MoonPicture } from '@/components/catches/conditions/MoonPicture';
-import { Icon } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { useAnalytics } from '@/hooks/useAnalytics';
 import { isWarmWater } from '@/lib/domain/catches/warmWater';
@@ -60,10 +59,10 @@ export const AnalyticsReport = memo(function AnalyticsReport({
         />
       </ChartSection>
       <ChartSection subject="pressure trend" chart={pressureTrend}>
-        <ColumnChart
+        <RowChart
           chart={pressureTrend}
           renderPicture={({ key }) => (
-            <Icon name={PRESSURE_TREND_ICONS[key]} color="primary" />
+            <IconDisc icon={PRESSURE_TREND_ICONS[key]} tone="warning" />
           )}
         />
       </ChartSection>

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -31,9 +30,9 @@ function Columns<Key extends BarKey>({
           >
             {bar.catches.length.toLocaleString('en-US')}
           </Text>
-          <View className="h-20 w-3/5 justify-end overflow-hidden rounded-lg bg-surface-muted">
+          <View className="h-20 w-8 justify-end overflow-hidden rounded-lg bg-surface-muted">
             <View
-              className={clsx('rounded-t-lg', getBarFillClass(bar, chart))}
+              className={getBarFillClass(bar, chart)}
               style={{ height: getBarLength(bar, chart) }}
             />
           </View>

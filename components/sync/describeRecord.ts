@@ -1,7 +1,7 @@
-import { FISH_ILLUSTRATIONS } from '@/assets/illustrations/fish';
 import { INSECT_ILLUSTRATIONS } from '@/assets/illustrations/insects';
 import { RISE_ILLUSTRATIONS } from '@/assets/illustrations/rises';
 import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
+import { getSpeciesPicture } from '@/components/catches/getSpeciesPicture';
 import { PRESENTATION_LABELS } from '@/lib/domain/angling';
 import type { Catalog } from '@/lib/domain/catalog/catalog';
 import { formatSpecimen } from '@/lib/domain/catalog/insectLookup';
@@ -51,13 +51,9 @@ function describeContent(
     };
   }
   if ('species' in record) {
-    const fishId = record.species.toLowerCase().replace(' ', '-');
     return {
       title: record.species,
-      illustration:
-        FISH_ILLUSTRATIONS[
-          Object.hasOwn(FISH_ILLUSTRATIONS, fishId) ? fishId : 'other'
-        ],
+      illustration: getSpeciesPicture(record.species),
     };
   }
   if ('row' in record)

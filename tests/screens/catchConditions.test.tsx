@@ -96,9 +96,11 @@ test('a catch saved before sign-in fills in after it', async () => {
   const { services, restartApp } = await renderApp('/catches/new');
   await screen.findByText('Not signed in');
   await submitCatchForm();
-  await restartApp('/welcome');
+  await restartApp('/journal?section=catches');
+  await pressButton(/^Rainbow trout/);
   answerSignInPage(services, { email: `${randomUUID()}@example.com` });
 
+  await pressButton('Sign in');
   await pressButton('Continue with Google');
 
   await expectStoredCatch(services, {

@@ -157,7 +157,7 @@ describe('Analytics', () => {
     for (const label of [
       'Sparkle Dun: 2 fish',
       '46–50 °F: 1 fish',
-      'Falling: 2 fish',
+      'Falling pressure: 2 fish',
       'New moon: 2 fish',
       '3 PM: 2 fish',
       '2025: 1 fish',

@@ -146,6 +146,15 @@ test('new catch offline, in metric units', async ({ page }) => {
   await captureScreen(page, 'catch-new-draft');
 });
 
+test('past catch before sign-in', async ({ page }) => {
+  await openApp(page, '/catches/new', { now: SAMPLE_TIME });
+  await clickButton(page, 'Apr 18, 2026');
+  await page.locator('input[type=date]').fill('2026-04-11');
+  await page.getByText('The pin is where you are now').waitFor();
+  await scrollToHeading(page, 'On the water');
+  await captureScreen(page, 'catch-new-past-signed-out');
+});
+
 test('editing a catch', async ({ page }) => {
   await openApp(page, '/catches/complete/edit', {
     ...SUBSCRIBER,
@@ -172,7 +181,7 @@ test('Analytics charts', async ({ page }) => {
   await scrollToHeading(page, 'By hour');
   await captureScreen(page, 'analytics-columns');
 
-  await clickButton(page, /^Falling:/);
+  await clickButton(page, /^Falling pressure:/);
   await captureScreen(page, 'analytics-bar-catches');
 });
 

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import type { Action } from '@/components/ui/TextButton';
 import type { AutoFillStatus } from '@/hooks/useConditions';
 
 const BANNERS: Record<
@@ -27,29 +28,26 @@ const BANNERS: Record<
   incomplete: {
     icon: 'timer-sand',
     title: 'Waiting for readings',
-    message: 'The rest fill in when the stations answer.',
+    message: 'Empty fields fill in when the stations answer.',
   },
 };
 
 interface Props {
   status: AutoFillStatus;
   onRetry: () => void;
+  onSignIn?: () => void;
 }
 
 /** Says why some conditions are unavailable, and when they will fill in. */
 export function AutoFillBanner({
   status,
   onRetry,
+  onSignIn,
 }: Props): ReactElement | null {
   if (status === 'complete') return null;
-  return (
-    <Banner
-      {...BANNERS[status]}
-      action={
-        status === 'incomplete'
-          ? { label: 'Retry', onPress: onRetry }
-          : undefined
-      }
-    />
-  );
+  const actions: Partial<Record<AutoFillStatus, Action>> = {
+    incomplete: { label: 'Retry', onPress: onRetry },
+    signedOut: onSignIn && { label: 'Sign in', onPress: onSignIn },
+  };
+  return <Banner {...BANNERS[status]} action={actions[status]} />;
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -20,7 +21,11 @@ export function CatchConditions({ record }: { record: Catch }): ReactElement {
 
   return (
     <Section title="Conditions">
-      <AutoFillBanner status={status} onRetry={syncNow} />
+      <AutoFillBanner
+        status={status}
+        onRetry={syncNow}
+        onSignIn={() => router.push('/welcome')}
+      />
       {CARD_FIELDS.map((fields) => (
         <Card key={fields[0]} className="px-3 py-1">
           {fields.map((field) => (

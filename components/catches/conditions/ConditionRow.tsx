@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/components/ui/tones';
 import { useDisplayUnits } from '@/hooks/useSession';
 import { getConditionTag } from '@/lib/domain/catches/conditions';
 import type { Catch, ConditionField } from '@/lib/domain/records/catch';
@@ -23,26 +25,36 @@ interface Props {
   field: ConditionField;
 }
 
+const TONES: Record<ConditionField, Tone> = {
+  waterTempC: 'primary',
+  flowCfs: 'primary',
+  weather: 'accent',
+  airTempC: 'accent',
+  pressureHpa: 'warning',
+  pressureTrend: 'warning',
+  moonPhase: 'primary',
+};
+
+function getConditionIcon(
+  { weather, pressureTrend }: Catch,
+  field: ConditionField
+): IconName {
+  if (field === 'weather') return getWeatherIcon(weather);
+  if (field === 'moonPhase') return 'weather-night';
+  if (field === 'pressureTrend')
+    return pressureTrend ? PRESSURE_TREND_ICONS[pressureTrend] : 'chart-line';
+  return MEASURED_CONDITION_ICONS[field];
+}
+
 function ConditionPicture({ record, field }: Props): ReactElement {
-  switch (field) {
-    case 'weather':
-      return <IconDisc icon={getWeatherIcon(record.weather)} tone="accent" />;
-    case 'airTempC':
-      return <IconDisc icon={MEASURED_CONDITION_ICONS[field]} tone="accent" />;
-    case 'pressureHpa':
-      return <IconDisc icon={MEASURED_CONDITION_ICONS[field]} tone="warning" />;
-    case 'pressureTrend':
-      return (
-        <IconDisc
-          icon={PRESSURE_TREND_ICONS[record.pressureTrend ?? 'steady']}
-          tone="warning"
-        />
-      );
-    case 'moonPhase':
-      return <MoonPicture phase={record.moonPhase ?? 'new'} />;
-    default:
-      return <IconDisc icon={MEASURED_CONDITION_ICONS[field]} />;
-  }
+  if (field === 'moonPhase' && record.moonPhase)
+    return <MoonPicture phase={record.moonPhase} />;
+  return (
+    <IconDisc
+      icon={getConditionIcon(record, field)}
+      tone={record[field] === null ? 'muted-foreground' : TONES[field]}
+    />
+  );
 }
 
 export function ConditionRow({ record, field }: Props): ReactElement {

@@ -32,7 +32,7 @@ function showTimeError({ time }: FieldErrors<CatchFormValues>): void {
 export function CatchForm({ record, isNew = false }: Props): ReactElement {
   const { saveRecord } = useRecordActions();
   const locateSavedCatch = useLocationFollowUp('catches');
-  const [isLocating, setIsLocating] = useState(false);
+  const [isLocating, setIsLocating] = useState(isNew);
   const { form, draft, autoFill, applyFix, buildRecord } = useCatchForm(
     record,
     isNew

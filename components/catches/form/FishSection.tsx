@@ -11,7 +11,7 @@ import { MeasurementField } from './MeasurementField';
 
 const SIZE_FIELDS = {
   lengthMm: { label: 'Length', quantity: 'length', icon: 'ruler' },
-  weightG: { label: 'Weight', quantity: 'weight', icon: 'scale' },
+  weightG: { label: 'Weight', quantity: 'weight', icon: 'weight' },
 } as const;
 
 interface Props {

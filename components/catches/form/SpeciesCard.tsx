@@ -8,17 +8,23 @@ import { TouchableCard } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import type { CatchFormValues } from '@/lib/domain/catches/catchForm';
-import { formatCatchTime } from '@/lib/domain/catches/formatCatch';
+import {
+  formatCatchFly,
+  formatCatchTime,
+} from '@/lib/domain/catches/formatCatch';
 
 import { getSpeciesPicture } from '../getSpeciesPicture';
 import { SpeciesSheet } from './SpeciesSheet';
 
-/** The top of the form: the species, and the time that Save will store. */
+/** The top of the form: the species, and the time and fly that Save will store. */
 export function SpeciesCard(): ReactElement {
   const { field } = useController<CatchFormValues, 'species'>({
     name: 'species',
   });
   const time = useWatch<CatchFormValues, 'time'>({ name: 'time' });
+  const flyText = formatCatchFly(
+    useWatch<CatchFormValues, 'fly'>({ name: 'fly' })
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -42,6 +48,11 @@ export function SpeciesCard(): ReactElement {
             <Text variant="detail" color="muted-foreground">
               {formatCatchTime(time, 'EEE, MMM d · h:mm a')}
             </Text>
+            {flyText !== null && (
+              <Text variant="tag" color="accent">
+                {flyText}
+              </Text>
+            )}
           </View>
           <View>
             <Badge label="Change" icon="swap-horizontal" tone="primary" />

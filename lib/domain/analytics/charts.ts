@@ -99,7 +99,7 @@ function createPressureTrendBars(
   return createBars(
     groups,
     pressureTrendSchema.options,
-    (trend) => PRESSURE_TREND_LABELS[trend]
+    (trend) => `${PRESSURE_TREND_LABELS[trend]} pressure`
   );
 }
 

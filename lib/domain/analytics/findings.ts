@@ -57,10 +57,7 @@ export function listFindings({
 }: Charts): Finding[] {
   return [
     findInChart(waterTemp, ({ label }) => `at ${label}`),
-    findInChart(
-      pressureTrend,
-      ({ label }) => `on ${label.toLowerCase()} pressure`
-    ),
+    findInChart(pressureTrend, ({ label }) => `on ${label.toLowerCase()}`),
     findInChart(
       hour,
       ({ key, label }) => `between ${label} and ${formatHour(key + 1)}`
