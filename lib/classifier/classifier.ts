@@ -3,12 +3,13 @@ import {
   combineLogits,
   rankCandidates,
 } from '@/lib/classifier/candidates';
-import { getFullFrame, getSquareCrop } from '@/lib/classifier/crop';
-import { assertImageSize } from '@/lib/classifier/imageSize';
+import {
+  createImageScanner,
+  DEVICE_VIEWS,
+  type ViewGroup,
+} from '@/lib/classifier/imageScanner';
 import type { ModelManifest } from '@/lib/classifier/manifest';
 import { createModelRunner } from '@/lib/classifier/modelRunner';
-import { mirrorPixels, readPixels } from '@/lib/classifier/pixels';
-import { locateSubject } from '@/lib/classifier/saliency';
 import type {
   CropRect,
   ImageEditor,
@@ -24,10 +25,11 @@ export interface Classifier {
   classifyImage(image: ImageFile, crop?: CropRect): Promise<Classification>;
 }
 
-export interface ClassifierOptions {
+interface ClassifierOptions {
   model: LoadedModel;
   manifest: Pick<ModelManifest, 'inputSize' | 'labels'>;
   imageEditor: ImageEditor;
+  views?: readonly ViewGroup[];
 }
 
 /** Throws if the tensors of `model` do not match `manifest`. */
@@ -35,37 +37,21 @@ export function createClassifier({
   model,
   manifest,
   imageEditor,
+  views = DEVICE_VIEWS,
 }: ClassifierOptions): Classifier {
-  const runModel = createModelRunner(model, manifest);
-  const { inputSize, labels } = manifest;
-
-  async function proposeCrop(image: ImageFile): Promise<CropRect> {
-    assertImageSize(image);
-    const frame = getFullFrame(image);
-    const { saliency } = await runModel(
-      await readPixels(imageEditor, image, frame, inputSize)
-    );
-    return getSquareCrop(locateSubject(saliency, frame), 1.3, image);
-  }
+  const { proposeCrop, scanViews } = createImageScanner(
+    createModelRunner(model, manifest),
+    imageEditor,
+    manifest.inputSize
+  );
 
   async function classifyImage(
     image: ImageFile,
     crop?: CropRect
   ): Promise<Classification> {
-    assertImageSize(image);
-    const pixels = await readPixels(
-      imageEditor,
-      image,
-      crop ?? (await proposeCrop(image)),
-      inputSize
-    );
-    const outputs = await Promise.all(
-      [pixels, mirrorPixels(pixels, inputSize)].map(runModel)
-    );
-    return rankCandidates(
-      combineLogits(outputs.map(({ logits }) => logits)),
-      labels
-    );
+    const outputs = await scanViews(image, views, crop);
+    const probabilities = combineLogits(outputs.map(({ logits }) => logits));
+    return rankCandidates(probabilities, manifest.labels);
   }
 
   return { proposeCrop, classifyImage };

@@ -10,6 +10,9 @@ export interface Region {
   height: number;
 }
 
+/** The smallest crop, as a fraction of the image's shorter side. */
+const MIN_CROP_FRACTION = 0.1;
+
 function roundWithin(value: number, min: number, max: number): number {
   return Math.min(Math.max(Math.round(value), min), max);
 }
@@ -19,7 +22,7 @@ export function getFullFrame({ width, height }: ImageSize): CropRect {
 }
 
 /** Shrinks and shifts `region` as little as needed to lie inside `image`. */
-export function fitRegion(region: Region, image: ImageSize): CropRect {
+function fitRegion(region: Region, image: ImageSize): CropRect {
   const width = roundWithin(region.width, 1, image.width);
   const height = roundWithin(region.height, 1, image.height);
   return {
@@ -30,19 +33,36 @@ export function fitRegion(region: Region, image: ImageSize): CropRect {
   };
 }
 
-const MIN_CROP_FRACTION = 0.2;
+function getCropSide(subject: Region, scale: number, image: ImageSize): number {
+  return Math.max(
+    scale * Math.max(subject.width, subject.height),
+    MIN_CROP_FRACTION * Math.min(image.width, image.height)
+  );
+}
 
-/** Returns a square of `scale` times the longer side of `subject`. */
+/** Returns a square of up to `scale` times the longer side of `subject`. */
 export function getSquareCrop(
   subject: Region,
   scale: number,
   image: ImageSize
 ): CropRect {
-  const shortSide = Math.min(image.width, image.height);
-  const side = roundWithin(
-    scale * Math.max(subject.width, subject.height),
-    MIN_CROP_FRACTION * shortSide,
-    shortSide
+  const side = Math.min(
+    getCropSide(subject, scale, image),
+    image.width,
+    image.height
   );
+  return fitRegion({ ...subject, width: side, height: side }, image);
+}
+
+/**
+ * Like `getSquareCrop`, but returns a rectangle where the square would exceed
+ * the shorter side of `image`, so that a long specimen keeps its head and tails.
+ */
+export function getEnclosingCrop(
+  subject: Region,
+  scale: number,
+  image: ImageSize
+): CropRect {
+  const side = getCropSide(subject, scale, image);
   return fitRegion({ ...subject, width: side, height: side }, image);
 }

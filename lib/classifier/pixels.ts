@@ -37,18 +37,31 @@ export async function readPixels(
   return decodeJpegToTensor(jpeg, size);
 }
 
-/** Returns a left-to-right reflection of `size` by `size` RGB pixels. */
-export function mirrorPixels(pixels: Uint8Array, size: number): Uint8Array {
-  const mirrored = new Uint8Array(pixels.length);
-  const rowLength = size * CHANNEL_COUNT;
-  for (let rowStart = 0; rowStart < pixels.length; rowStart += rowLength) {
-    for (let offset = 0; offset < rowLength; offset += CHANNEL_COUNT) {
-      const source = rowStart + offset;
-      const target = rowStart + rowLength - CHANNEL_COUNT - offset;
-      mirrored[target] = pixels[source];
-      mirrored[target + 1] = pixels[source + 1];
-      mirrored[target + 2] = pixels[source + 2];
+/** Reflections that, combined, give the eight symmetries of a square. */
+export interface Orientation {
+  /** Swaps rows and columns, after the flips. */
+  transpose?: boolean;
+  flipX?: boolean;
+  flipY?: boolean;
+}
+
+/** Returns a reoriented copy of `size` by `size` RGB pixels. */
+export function orientPixels(
+  pixels: Uint8Array,
+  size: number,
+  { transpose, flipX, flipY }: Orientation
+): Uint8Array {
+  const oriented = new Uint8Array(pixels.length);
+  for (let row = 0; row < size; row++) {
+    const y = flipY ? size - 1 - row : row;
+    for (let column = 0; column < size; column++) {
+      const x = flipX ? size - 1 - column : column;
+      const source = (row * size + column) * CHANNEL_COUNT;
+      const target = (transpose ? x * size + y : y * size + x) * CHANNEL_COUNT;
+      oriented[target] = pixels[source];
+      oriented[target + 1] = pixels[source + 1];
+      oriented[target + 2] = pixels[source + 2];
     }
   }
-  return mirrored;
+  return oriented;
 }

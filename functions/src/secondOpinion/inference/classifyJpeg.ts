@@ -8,6 +8,7 @@ import type { ImageFile } from '@/lib/services/imageEditor';
 
 import { nodeModelRuntime } from './nodeModelRuntime';
 import { createJpegDataUri, sharpImageEditor } from './sharpImageEditor';
+import { SECOND_OPINION_VIEWS } from './views';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 
@@ -27,6 +28,7 @@ async function getClassifier(modelPath: string): Promise<Classifier> {
       model: await nodeModelRuntime.loadModel(modelPath),
       manifest: bundledManifest,
       imageEditor: sharpImageEditor,
+      views: SECOND_OPINION_VIEWS,
     });
   classifiersByPath.set(modelPath, classifier);
   return classifier;

@@ -1,13 +1,32 @@
-import { loadAndCompile, Tensor, type TensorDetails } from '@litertjs/core';
+import {
+  getGlobalLiteRtPromise,
+  loadAndCompile,
+  loadLiteRt,
+  Tensor,
+  type TensorDetails,
+} from '@litertjs/core';
 
 import type { LoadedModel, TensorInfo } from '@/lib/services/modelRuntime';
+
+function printLiteRtError(line: string): void {
+  if (!/^(INFO|WARNING):/.test(line)) console.error(line);
+}
+
+/** Loads LiteRT's WebAssembly module from `wasmDirectory`, once per process. */
+export function startLiteRt(wasmDirectory: string): Promise<unknown> {
+  const liteRtPromise = getGlobalLiteRtPromise();
+  if (liteRtPromise) return liteRtPromise;
+  // Emscripten reads its options from the global `Module`.
+  Object.assign(globalThis, { Module: { printErr: printLiteRtError } });
+  return loadLiteRt(wasmDirectory);
+}
 
 function describeTensor({ name, dtype, shape }: TensorDetails): TensorInfo {
   return { name, dataType: dtype, shape: Array.from(shape) };
 }
 
 /**
- * Compiles a model with uint8 inputs, from its URL or its bytes. `loadLiteRt`
+ * Compiles a model with uint8 inputs, from its URL or its bytes. `startLiteRt`
  * must have resolved. Runs in Node and in a browser.
  */
 export async function compileLiteRtModel(
