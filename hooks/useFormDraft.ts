@@ -1,7 +1,9 @@
-import { useEffect, useState } from 'react';
+import pLimit from 'p-limit';
+import { useEffect, useMemo, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { getChangedValues } from '@/lib/domain/getChangedValues';
+import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 import { getOwnerKey } from '@/lib/storage/storageKeys';
 
 import { useServices } from './useAppContext';
@@ -21,8 +23,24 @@ interface DraftOptions {
   isEditing?: boolean;
 }
 
-/** A failed draft write leaves the form intact, and Save reports a full disk. */
-function ignoreDraftError(): void {}
+/** Returns a function that stores a draft, or removes it for null. Only the latest waiting write runs. */
+function createDraftWriter(
+  storage: KeyValueStorage,
+  storageKey: string
+): (draft: object | null) => Promise<void> {
+  const enqueue = pLimit(1);
+  let latestWriteId = 0;
+  return (draft) => {
+    const writeId = ++latestWriteId;
+    const write = enqueue(async () => {
+      if (writeId !== latestWriteId) return;
+      if (draft) await storage.setItem(storageKey, JSON.stringify(draft));
+      else await storage.removeItem(storageKey);
+    });
+    // A failed write leaves the form intact, and Save reports a full disk.
+    return write.catch(() => undefined);
+  };
+}
 
 /** Stores the values of a changed form under `draftName`, and restores them on mount. */
 export function useFormDraft<Values extends FieldValues, Output>(
@@ -32,6 +50,10 @@ export function useFormDraft<Values extends FieldValues, Output>(
 ): FormDraft {
   const { storage } = useServices();
   const storageKey = getOwnerKey(useOwnerId(), 'drafts', draftName);
+  const writeDraft = useMemo(
+    () => createDraftWriter(storage, storageKey),
+    [storage, storageKey]
+  );
   const [initialValues] = useState(() => structuredClone(getValues()));
   const [status, setStatus] = useState<FormDraft['status']>('loading');
 
@@ -56,20 +78,14 @@ export function useFormDraft<Values extends FieldValues, Output>(
         // Submit and reset events have no field name, and must not rewrite a cleared draft.
         if (name === undefined) return;
         const changes = getChangedValues(initialValues, values);
-        const write =
-          Object.keys(changes).length === 0
-            ? storage.removeItem(storageKey)
-            : storage.setItem(
-                storageKey,
-                JSON.stringify(isEditing ? changes : values)
-              );
-        write.catch(ignoreDraftError);
+        const draft = isEditing ? changes : values;
+        void writeDraft(Object.keys(changes).length > 0 ? draft : null);
       },
     });
-  }, [initialValues, isEditing, status, storage, storageKey, subscribe]);
+  }, [initialValues, isEditing, status, subscribe, writeDraft]);
 
   function clearDraft(): Promise<void> {
-    return storage.removeItem(storageKey).catch(ignoreDraftError);
+    return writeDraft(null);
   }
 
   function discardDraft(): Promise<void> {

@@ -42,6 +42,13 @@ export function CropEditor({ image, crop, onAdjust }: Props): ReactElement {
     right: (image.width - crop.originX - crop.width) * scale,
     bottom: (image.height - crop.originY - crop.height) * scale,
   };
+  const { left, top, right, bottom } = margins;
+  const shadedAreas = [
+    { top: 0, left: 0, right: 0, height: top },
+    { bottom: 0, left: 0, right: 0, height: bottom },
+    { top, bottom, left: 0, width: left },
+    { top, bottom, right: 0, width: right },
+  ];
 
   return (
     <View
@@ -60,15 +67,9 @@ export function CropEditor({ image, crop, onAdjust }: Props): ReactElement {
             accessibilityLabel="Your photo"
             style={StyleSheet.absoluteFill}
           />
-          <View
-            className="absolute inset-0 border-scrim"
-            style={{
-              borderLeftWidth: margins.left,
-              borderTopWidth: margins.top,
-              borderRightWidth: margins.right,
-              borderBottomWidth: margins.bottom,
-            }}
-          />
+          {shadedAreas.map((style, index) => (
+            <View key={index} className="absolute bg-scrim" style={style} />
+          ))}
           <View className="absolute" style={margins}>
             <FrameCorners />
           </View>

@@ -14,7 +14,7 @@ import { CameraSideButton } from './CameraSideButton';
 import { FrameCorners } from './FrameCorners';
 import { ZoomControls } from './ZoomControls';
 
-const ZOOM_STEP = 0.1;
+const ZOOM_STEP = 0.15;
 const PINCH_SENSITIVITY = 0.25;
 
 interface Props {
