@@ -16,6 +16,7 @@ export const browserFileStore: FileStore = {
     return bytes && URL.createObjectURL(new Blob([bytes]));
   },
   deleteFile: (path) => del(path, store),
+  deleteTemporaryFiles: async () => undefined,
   async listFiles(directory) {
     const paths = await keys<string>(store);
     return paths.filter((path) => path.startsWith(`${directory}/`));

@@ -9,7 +9,7 @@ import { deleteUnreferencedPhotos } from './deleteUnreferencedPhotos';
 
 type DeletionStores = Pick<Stores, 'records' | 'session'>;
 
-/** Deletes the records, drafts and photos of `pendingWipeUserId` from this device. */
+/** Deletes the records, drafts, photos and exports of `pendingWipeUserId` from this device. */
 export async function runPendingWipe(
   services: StorageServices,
   { records, session }: DeletionStores
@@ -19,6 +19,7 @@ export async function runPendingWipe(
 
   await records.getState().wipeOwner(userId);
   await deleteUnreferencedPhotos(services);
+  await services.files.deleteTemporaryFiles();
   await session.saveState({ pendingWipeUserId: null });
 }
 

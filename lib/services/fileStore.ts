@@ -13,4 +13,6 @@ export interface FileStore {
   deleteFile(path: string): Promise<void>;
   /** Resolves to the relative paths of the files in `directory`. */
   listFiles(directory: string): Promise<string[]>;
+  /** Deletes the cached copies of photos and exports, which have no path in this store. */
+  deleteTemporaryFiles(): Promise<void>;
 }

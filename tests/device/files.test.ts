@@ -1,13 +1,16 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import { deviceFileStore as files } from '@/lib/services/device/deviceFileStore';
 import { deviceSharing } from '@/lib/services/device/deviceSharing';
+import { deleteTemporaryFiles } from '@/lib/services/device/temporaryFiles';
 
 jest.mock('expo-file-system', () =>
   jest.requireActual('@/tests/helpers/expoFileSystemMock')
 );
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 describe('deviceFileStore', () => {
@@ -51,6 +54,50 @@ describe('deviceFileStore', () => {
 
   test('a missing directory lists no files', async () => {
     expect(await files.listFiles('videos')).toEqual([]);
+  });
+});
+
+describe('deleteTemporaryFiles', () => {
+  function createCacheFile(path) {
+    const file = new File(Paths.cache, path);
+    file.create({ intermediates: true });
+    return file;
+  }
+
+  test.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
+    'deletes the photos in %s',
+    async (directoryName) => {
+      const photo = createCacheFile(`${directoryName}/1.jpg`);
+
+      await deleteTemporaryFiles();
+
+      expect(photo.exists).toBe(false);
+    }
+  );
+
+  test('deletes a shared export', async () => {
+    await deviceSharing.shareJsonFile('export.json', '{}');
+
+    await deleteTemporaryFiles();
+
+    const [uri] = shareAsync.mock.lastCall;
+    expect(new File(uri).exists).toBe(false);
+  });
+
+  test('clears the image cache', async () => {
+    Image.clearDiskCache.mockClear();
+
+    await deleteTemporaryFiles();
+
+    expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the cached model', async () => {
+    const model = createCacheFile('ExponentAsset-1.tflite');
+
+    await deleteTemporaryFiles();
+
+    expect(model.exists).toBe(true);
   });
 });
 

@@ -39,6 +39,10 @@ export class Directory extends Entry {
     fs.mkdirSync(this.path, { recursive: intermediates && idempotent });
   }
 
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+
   list() {
     return fs.readdirSync(this.path).map((name) => new Entry(this.path, name));
   }
@@ -49,7 +53,9 @@ export class File extends Entry {
     return new Directory(path.dirname(this.path));
   }
 
-  create({ overwrite } = {}) {
+  create({ intermediates, overwrite } = {}) {
+    if (intermediates)
+      fs.mkdirSync(path.dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
 

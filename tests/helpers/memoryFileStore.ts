@@ -8,6 +8,7 @@ export function createMemoryFileStore(): FileStore {
     getFileUri: async (path) =>
       files.has(path) ? `file:///documents/${path}` : null,
     deleteFile: async (path) => void files.delete(path),
+    deleteTemporaryFiles: async () => undefined,
     listFiles: async (directory) =>
       [...files.keys()].filter((path) => path.startsWith(`${directory}/`)),
   };

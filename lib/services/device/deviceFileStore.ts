@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '../fileStore';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 function findFile(path: string): File | null {
   const file = new File(Paths.document, path);
@@ -28,6 +29,8 @@ export const deviceFileStore: FileStore = {
   getFileUri: async (path) => findFile(path)?.uri ?? null,
 
   deleteFile: async (path) => findFile(path)?.delete(),
+
+  deleteTemporaryFiles,
 
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);

@@ -3,11 +3,12 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
+import { EXPORT_DIRECTORY } from './temporaryFiles';
 
 export const deviceSharing: Sharing = {
   async shareJsonFile(fileName, json) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(json);
     await shareAsync(file.uri, {
       mimeType: 'application/json',

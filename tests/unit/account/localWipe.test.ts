@@ -62,6 +62,17 @@ test('a deletion removes the photos of stored and discarded drafts', async () =>
   expect(await services.files.listFiles('photos')).toEqual([]);
 });
 
+test('a deletion removes the temporary files', async () => {
+  const deleteTemporaryFiles = jest.spyOn(
+    services.files,
+    'deleteTemporaryFiles'
+  );
+
+  await startAccountDeletion(services, stores);
+
+  expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
 test("a deletion keeps another account's photos", async () => {
   await writeDraftWithPhoto('other-angler', 'other-photo');
 
