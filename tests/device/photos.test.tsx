@@ -44,6 +44,14 @@ describe('deviceCamera', () => {
     });
   });
 
+  test('the camera view ignores the rotation lock', () => {
+    render(<deviceCamera.Preview />);
+
+    expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
+      responsiveOrientationWhenOrientationLocked: true,
+    });
+  });
+
   test('takePhoto resolves to the URI of the picture', async () => {
     jest
       .spyOn(CameraView.prototype, 'takePictureAsync')

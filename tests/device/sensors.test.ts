@@ -1,5 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { watchPositionAsync } from 'expo-location';
+import {
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from 'expo-location';
 
 import { deviceConnectivity } from '@/lib/services/device/deviceConnectivity';
 import { deviceLocation } from '@/lib/services/device/deviceLocation';
@@ -9,6 +13,8 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
 
@@ -45,6 +51,7 @@ describe('deviceLocation', () => {
   const subscription = { remove: jest.fn() };
 
   beforeEach(() => {
+    jest.clearAllMocks();
     watchPositionAsync.mockImplementation(async (_, callback) => {
       callback({
         coords: { latitude: 45.2, longitude: -111.7, accuracy: 12 },
@@ -52,6 +59,21 @@ describe('deviceLocation', () => {
       });
       return subscription;
     });
+  });
+
+  test('a missing permission is requested', async () => {
+    getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+    requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    expect(await deviceLocation.requestPermission()).toBe(true);
+  });
+
+  test('a granted permission is not requested again', async () => {
+    getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+    await deviceLocation.requestPermission();
+
+    expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test('reports each fix with its accuracy and time', async () => {

@@ -27,6 +27,8 @@ function DeviceCameraPreview({
       style={StyleSheet.absoluteFill}
       zoom={zoom}
       enableTorch={isTorchOn}
+      // With the iOS rotation lock on, a landscape photo would be stored sideways.
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
     />

@@ -7,10 +7,16 @@ import {
 
 import type { LocationProvider } from '../location';
 
-export const deviceLocation: LocationProvider = {
-  hasPermission: async () => (await getForegroundPermissionsAsync()).granted,
+async function hasPermission(): Promise<boolean> {
+  return (await getForegroundPermissionsAsync()).granted;
+}
 
+export const deviceLocation: LocationProvider = {
+  hasPermission,
+
+  // After an approximate grant, each request makes Android prompt for precise location.
   requestPermission: async () =>
+    (await hasPermission()) ||
     (await requestForegroundPermissionsAsync()).granted,
 
   async watchPosition(listener) {
