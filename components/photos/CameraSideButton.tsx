@@ -8,11 +8,13 @@ import { Touchable } from '@/components/ui/Touchable';
 export function CameraSideButton({
   label,
   icon,
+  isDisabled,
   onPress,
-}: Action & { icon: IconName }): ReactElement {
+}: Action & { icon: IconName; isDisabled?: boolean }): ReactElement {
   return (
     <Touchable
       label={label}
+      disabled={isDisabled}
       onPress={onPress}
       className="items-center gap-1 py-2"
     >

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Modal, View } from 'react-native';
@@ -7,6 +8,7 @@ import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
+import { MODAL_DISMISSAL_MS } from '@/components/ui/Overlay';
 import { useServices } from '@/hooks/useAppContext';
 import { useModalRegistration } from '@/hooks/useOpenModals';
 import { usePhotoImport } from '@/hooks/usePhotoImport';
@@ -28,17 +30,23 @@ interface Props {
 /** A form's photo. It is stored when chosen, so that a draft can refer to it. */
 export function PhotoField({ photoRemoteKey, onChange }: Props): ReactElement {
   const services = useServices();
+  const isFocused = useIsFocused();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const closeCamera = (): void => setIsCameraOpen(false);
-  useModalRegistration(isCameraOpen);
 
   const storage = useMutation({
     mutationFn: (photo: ImportedPhoto) => storePhoto(services, photo.image),
-    onMutate: closeCamera,
+    onMutate({ metadata }) {
+      // The iOS gallery returns its photo while it is still closing above the camera.
+      if (isCameraOpen && metadata) setTimeout(closeCamera, MODAL_DISMISSAL_MS);
+      else closeCamera();
+    },
     onSuccess: (fields, photo) => onChange(fields, photo.metadata),
     onError: showSaveError,
   });
   const photoImport = usePhotoImport(storage.mutate);
+  // The system's gallery is a modal too.
+  useModalRegistration(isCameraOpen || photoImport.isImporting);
 
   return (
     <Field label="Photo" error={photoImport.errorMessage}>
@@ -77,7 +85,7 @@ export function PhotoField({ photoRemoteKey, onChange }: Props): ReactElement {
           </View>
         </View>
       )}
-      {isCameraOpen && (
+      {isCameraOpen && isFocused && (
         <Modal
           statusBarTranslucent
           navigationBarTranslucent

@@ -90,6 +90,8 @@ export function Viewfinder({
           <CameraSideButton
             label="Gallery"
             icon="image-outline"
+            // On iOS, a second request disconnects the open gallery.
+            isDisabled={isImporting}
             onPress={pickFromGallery}
           />
         </View>

@@ -1,11 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
 import { TONE_FILL_CLASSES, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   icon: IconName;
@@ -22,6 +23,10 @@ export function Banner({
   tone = 'primary',
   action,
 }: Props): ReactElement {
+  // iOS ignores `aria-live`.
+  useAnnouncement(
+    Platform.OS === 'ios' && tone === 'danger' ? title : undefined
+  );
   return (
     <View
       aria-live="polite"

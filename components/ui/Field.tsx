@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -20,6 +21,7 @@ export function Field({
   error,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className="gap-1.5">
       <View className="flex-row items-center justify-between gap-2">

@@ -1,6 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -26,7 +27,12 @@ export function Touchable({
   className,
   ...props
 }: TouchableProps): ReactElement {
+  // Undefined on the launch error screen, which has no navigator.
+  const navigation = useContext(NavigationContext);
+
   function handlePress(): void {
+    // The second press of a double tap can arrive after the first has navigated.
+    if (navigation && !navigation.isFocused()) return;
     if (SELECTION_ROLES.includes(role)) void selectionAsync();
     onPress();
   }
