@@ -1,11 +1,12 @@
 import { getMockServerUrl } from '@/dev/config';
+import type { LoginKind } from '@/dev/logins';
 import { requestTestUser } from '@/dev/scenario';
 import { createSubscriptionsApi } from '@/lib/api/subscriptions';
 import { systemClock } from '@/lib/services/clock';
 
 import { connectTestUser } from './sync/connectTestUser';
 
-async function postToMockServer(path, body = {}) {
+async function postToMockServer(path: string, body = {}) {
   const response = await fetch(`${getMockServerUrl()}${path}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
@@ -15,7 +16,7 @@ async function postToMockServer(path, body = {}) {
 }
 
 /** Creates a purchase in a mock store, or changes the one that `fields.purchaseId` names. The result is also a receipt. */
-export function savePurchase(fields) {
+export function savePurchase(fields: object) {
   return postToMockServer('/store-purchases', fields);
 }
 
@@ -25,7 +26,7 @@ export function requestKitCode() {
 }
 
 /** Signs a new user in to a new Firebase client. */
-export async function connectUser(kind = 'free', profile = {}) {
+export async function connectUser(kind: LoginKind = 'free', profile = {}) {
   const user = await requestTestUser(kind, profile);
   const firebase = await connectTestUser(user);
   return {

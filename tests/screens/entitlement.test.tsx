@@ -202,7 +202,11 @@ describe('an expired subscriber', () => {
 
     for (const name of COLLECTION_NAMES) {
       const fields = SAMPLE_RECORDS[name];
-      await waitForDocument(app, `users/${app.userId}/${name}/${fields.id}`, fields);
+      await waitForDocument(
+        app,
+        `users/${app.userId}/${name}/${fields.id}`,
+        fields
+      );
     }
   });
 });

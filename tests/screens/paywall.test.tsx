@@ -17,8 +17,10 @@ async function renderPaywallOverHome(scenario = {}) {
 async function expectHomeScreen() {
   await waitFor(() =>
     expect(
-      screen.queryByText(PAYWALL_HEADING.name, { includeHiddenElements: true })
-    ).toBeNull()
+      screen.queryAllByText(PAYWALL_HEADING.name, {
+        includeHiddenElements: true,
+      }).length
+    ).toBe(0)
   );
   expect(screen.getByRole('heading', { name: 'Riseform' })).toBeOnTheScreen();
 }
