@@ -11,6 +11,9 @@ import type { ToastOptions } from '@/lib/toast';
 
 import { Banner } from './Banner';
 
+/** A toast appears below the header, so that it does not cover Back. */
+const HEADER_HEIGHT = 64;
+
 const ICONS = {
   success: 'check-circle',
   danger: 'alert-circle',
@@ -50,5 +53,5 @@ const TOAST_CONFIG: ToastConfig = { success: renderToast };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 8} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
