@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
 import { CatchList } from '@/components/catches/CatchList';
@@ -12,20 +11,13 @@ interface Props {
   onClose: () => void;
 }
 
-/** Lists `catches`. It hides while one of them is open, because a modal would cover that screen. */
-export function CatchesSheet({
-  title,
-  catches,
-  onClose,
-}: Props): ReactElement | null {
-  const isFocused = useIsFocused();
+export function CatchesSheet({ title, catches, onClose }: Props): ReactElement {
   const allCatches = useRecords('catches');
   const storedCatches = useMemo(() => {
     const ids = new Set(catches.map(({ id }) => id));
     return allCatches.filter(({ id }) => ids.has(id));
   }, [allCatches, catches]);
 
-  if (!isFocused) return null;
   return (
     <Sheet title={title} isScrollable={false} onClose={onClose}>
       <CatchList catches={storedCatches} />

@@ -53,13 +53,11 @@ export function CatchLogHeader({
         />
       )}
       {isFiltered && catches.length > 0 && (
-        <View className="-mb-2 flex-row items-center justify-between gap-2">
-          <Text
-            aria-live="polite"
-            variant="detail"
-            color="muted-foreground"
-            className="shrink"
-          >
+        <View
+          aria-live="polite"
+          className="-mb-2 flex-row items-center justify-between gap-2"
+        >
+          <Text variant="detail" color="muted-foreground" className="shrink">
             {formatFishCount(catches.length)} found
           </Text>
           <TextButton label="Show all" onPress={clearFilter} />

@@ -149,7 +149,7 @@ test('new catch offline, in metric units', async ({ page }) => {
 test('past catch before sign-in', async ({ page }) => {
   await openApp(page, '/catches/new', { now: SAMPLE_TIME });
   await clickButton(page, 'Apr 18, 2026');
-  await page.locator('input[type=date]').fill('2026-04-11');
+  await page.getByLabel('Date and time').fill('2026-04-11T09:00');
   await page.getByText('The pin is where you are now').waitFor();
   await scrollToHeading(page, 'On the water');
   await captureScreen(page, 'catch-new-past-signed-out');
