@@ -10,7 +10,7 @@ const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'illustrations/flies');
 const THUMBNAIL_WIDTH = 192;
 
 // The fibers make the alpha channel a large part of each file.
-const WEBP_OPTIONS = { quality: 80, alphaQuality: 60 };
+const WEBP_OPTIONS = { quality: 72, alphaQuality: 20, effort: 5 };
 
 async function renderFlies(): Promise<void> {
   await mkdir(path.join(OUTPUT_DIRECTORY, 'thumbnails'), { recursive: true });
@@ -27,7 +27,7 @@ async function renderFlies(): Promise<void> {
       .toFile(path.join(OUTPUT_DIRECTORY, illustrations[id]));
     await sharp(raster)
       .resize(THUMBNAIL_WIDTH)
-      .webp({ quality: 88 })
+      .webp({ quality: 88, alphaQuality: 60 })
       .toFile(path.join(OUTPUT_DIRECTORY, thumbnails[id]));
   }
   await writeAssetIndex(OUTPUT_DIRECTORY, {
