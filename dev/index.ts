@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import '@expo/metro-runtime';
+import './browser/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement, Suspense, use, type ReactElement } from 'react';

@@ -1,5 +1,3 @@
-import './preview.css';
-
 import { Asset } from 'expo-asset';
 import { browserLocalPersistence } from 'firebase/auth';
 
