@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { JournalList } from '@/components/journal/JournalList';
-import { RecordsGate } from '@/components/ui/RecordsGate';
 import { useLatestMatchesByHatchId } from '@/hooks/useHatchMatches';
 import { useRecords } from '@/hooks/useRecords';
 import { formatCount } from '@/lib/domain/formatCount';
@@ -18,23 +17,15 @@ export function HatchLog(): ReactElement {
   const hatches = useRecords('hatches');
   const latestMatches = useLatestMatchesByHatchId();
 
+  if (hatches.length === 0) return <EmptyHatchLog />;
   return (
-    <RecordsGate subject="your hatches" className="px-4 pt-2">
-      {hatches.length === 0 ? (
-        <EmptyHatchLog />
-      ) : (
-        <JournalList
-          records={hatches}
-          getInstant={getObservedAt}
-          formatDayCount={(count) => formatCount(count, 'hatch', 'hatches')}
-          renderRecord={(hatch) => (
-            <HatchCard
-              hatch={hatch}
-              latestMatch={latestMatches.get(hatch.id)}
-            />
-          )}
-        />
+    <JournalList
+      records={hatches}
+      getInstant={getObservedAt}
+      formatDayCount={(count) => formatCount(count, 'hatch', 'hatches')}
+      renderRecord={(hatch) => (
+        <HatchCard hatch={hatch} latestMatch={latestMatches.get(hatch.id)} />
       )}
-    </RecordsGate>
+    />
   );
 }

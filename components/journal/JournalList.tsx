@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTabBarInset } from '@/components/navigation/tabBarLayout';
@@ -26,6 +27,14 @@ interface Props<Entry> {
   empty?: ReactElement;
 }
 
+/** Returns the `value` from the last render in which the screen was focused. */
+function useFocusedValue<Value>(value: Value): Value {
+  const isFocused = useIsFocused();
+  const [focusedValue, setFocusedValue] = useState(value);
+  if (isFocused && focusedValue !== value) setFocusedValue(value);
+  return focusedValue;
+}
+
 /** A list for the Journal tab: newest first, under a heading for each date. */
 export function JournalList<Entry extends JournalRecord>({
   records,
@@ -38,9 +47,11 @@ export function JournalList<Entry extends JournalRecord>({
   const tabBarInset = useTabBarInset();
   const now = useNow();
   const todayIndex = getDayIndex(now, getDeviceUtcOffsetMinutes(now));
+  // A save on another screen must not wait for this list to sort.
+  const shownRecords = useFocusedValue(records);
   const rows = useMemo(
-    () => createJournalRows(records, getInstant),
-    [getInstant, records]
+    () => createJournalRows(shownRecords, getInstant),
+    [getInstant, shownRecords]
   );
 
   function renderRow({ item: row }: { item: JournalRow<Entry> }): ReactElement {

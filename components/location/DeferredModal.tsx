@@ -6,10 +6,8 @@ import {
   type ReactNode,
 } from 'react';
 
+import { MODAL_DISMISSAL_MS } from '@/components/ui/Overlay';
 import { useIsModalOpen } from '@/hooks/useOpenModals';
-
-/** Longer than the animation of a closing modal, during which iOS presents no other. */
-const OPEN_DELAY_MS = 400;
 
 /** Mounts a modal that no tap opened, once its screen is focused and no other modal is open. */
 export function DeferredModal({ children }: PropsWithChildren): ReactNode {
@@ -19,7 +17,7 @@ export function DeferredModal({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     if (!isFocused || isModalOpen) return;
-    const timer = setTimeout(() => setHasOpened(true), OPEN_DELAY_MS);
+    const timer = setTimeout(() => setHasOpened(true), MODAL_DISMISSAL_MS);
     return () => clearTimeout(timer);
   }, [isFocused, isModalOpen]);
 

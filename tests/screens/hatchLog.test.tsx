@@ -68,6 +68,39 @@ describe('the list', () => {
     expect(rows[1]).toHaveTextContent(/3:30 PM/);
   });
 
+  test('drops a hatch that was deleted on its own screen', async () => {
+    await renderApp('/journal', {
+      ...SUBSCRIBER,
+      records: createHatchLogInputs(2),
+    });
+    await pressButton(/^Mayfly dun, 3:30 PM/);
+
+    await pressButton('Delete hatch');
+    await pressButton('Delete');
+
+    await screen.findByText('Hatch deleted');
+    expect(screen.getByText('1 hatch')).toBeOnTheScreen();
+  });
+
+  test('shows an edit after going back', async () => {
+    await renderApp('/journal', {
+      ...SUBSCRIBER,
+      records: [
+        ...createHatchInputs({ hatch: NO_LOCATION }),
+        createWaterInput(),
+      ],
+    });
+    await pressButton(/^Mayfly dun/);
+    await pressButton('Set pin');
+    await pressButton(/^Madison River/);
+
+    await pressButton('Back');
+
+    expect(
+      await screen.findByText('3:30 PM · Madison River')
+    ).toBeOnTheScreen();
+  });
+
   test('mounts a bounded number of rows', async () => {
     await renderApp('/journal', {
       ...SUBSCRIBER,

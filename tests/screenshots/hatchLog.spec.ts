@@ -6,7 +6,9 @@ import { captureScreen } from '@/tests/helpers/captureScreen';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { openApp } from '@/tests/helpers/openApp';
+import { clickButton } from '@/tests/helpers/pageActions';
 import { pickGalleryPhoto } from '@/tests/helpers/pickGalleryPhoto';
+import { reloadWithPendingRead } from '@/tests/helpers/reloadWithPendingRead';
 import {
   createCatchInputs,
   createPhotoFields,
@@ -75,10 +77,6 @@ const HATCHES = [
     },
   }),
 ].flat();
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function openPinPicker(page, scenario) {
   await openApp(page, RESULT_PATH, { ...SUBSCRIBER, ...scenario });
@@ -251,23 +249,11 @@ test('pin picker for a past record', async ({ page }) => {
 
 test('Hatch Log loading, then unreadable', async ({ page }) => {
   await openApp(page, '/journal', { ...SUBSCRIBER, records: HATCHES });
-  await page.addInitScript(() =>
-    Object.defineProperty(window, 'preview', {
-      set({ services }) {
-        const pendingRead = new Promise(
-          (_, reject) => (window.rejectRead = reject)
-        );
-        services.storage.multiGet = () => pendingRead;
-      },
-    })
-  );
-  await page.reload();
+  const rejectRead = await reloadWithPendingRead(page);
   await page.getByLabel('Loading your hatches').waitFor();
   await captureScreen(page, 'hatch-log-loading');
 
-  await page.evaluate(() =>
-    window.rejectRead(new Error('Storage is unreadable'))
-  );
+  await rejectRead();
   await page.getByText("Couldn't open your hatches").waitFor();
   await captureScreen(page, 'hatch-log-error');
 });
