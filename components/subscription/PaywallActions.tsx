@@ -45,8 +45,9 @@ export function PaywallActions(): ReactElement {
   }
 
   function renderMainButton(): ReactElement {
-    if (!isOnline)
+    if (!isOnline || billing.data === 'pending') {
       return <Button label="Keep fishing" onPress={navigateBack} />;
+    }
     if (isUnavailable) return <Button {...KIT_CODE_ACTION} variant="accent" />;
     if (offer.isError)
       return <Button label="Try again" onPress={() => void offer.refetch()} />;

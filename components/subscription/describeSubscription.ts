@@ -96,7 +96,7 @@ export function describeSubscription(
     return {
       title,
       statusLabel: 'Ended',
-      detail: `Ran until ${expiryDate}. ${freeDetail}`,
+      detail: `Ran until ${expiryDate}.\n${freeDetail}`,
       warning: null,
     };
   }

@@ -113,6 +113,15 @@ describe('the paywall', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('has no Subscribe button while a purchase is pending', async () => {
+    await renderApp('/paywall', { login: 'free', purchaseOutcome: 'pending' });
+    await pressButton('Subscribe');
+
+    await screen.findByRole('button', { name: 'Keep fishing' });
+
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+  });
+
   test('has no Subscribe button when the store is unavailable', async () => {
     await renderApp('/paywall', {
       login: 'free',
