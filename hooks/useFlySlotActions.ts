@@ -45,6 +45,7 @@ export function useFlySlotActions(): FlySlotActions {
     mutationFn: ({ nextSlots }: SlotEdit) => saveSlots(nextSlots),
     onSuccess: (_, { previousSlots, title, message }) =>
       showToast({
+        tone: 'primary',
         title,
         message,
         action: {
@@ -62,7 +63,7 @@ export function useFlySlotActions(): FlySlotActions {
       title,
       message:
         count === 0
-          ? "That was the last one. It's on your restock list."
+          ? 'Added to your restock list'
           : `${formatSlotCount(count)} in this slot`,
     });
   }

@@ -5,19 +5,19 @@ import { View } from 'react-native';
 import { getFlyLabel } from '@/components/flies/FlyCard';
 import { FlyName } from '@/components/flies/FlyName';
 import { FlyPicture } from '@/components/flies/FlyPicture';
-import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { BODY_COLOR_LABELS } from '@/lib/domain/angling';
 import {
-  formatSlot,
   formatSlotCount,
   type AssignedSlot,
   type Slot,
 } from '@/lib/domain/flyBox/slot';
 
+import { SlotCard } from './SlotCard';
 import { SlotControls } from './SlotControls';
+import { SlotLocation } from './SlotLocation';
 
 interface Props {
   slot: AssignedSlot;
@@ -28,7 +28,7 @@ export function AssignedSlotCard({ slot, onMove }: Props): ReactElement {
   const { fly } = slot;
   const countText = formatSlotCount(slot.count);
   return (
-    <Card className="gap-2 p-2">
+    <SlotCard>
       <Touchable
         label={getFlyLabel(fly, slot, countText)}
         onPress={() => router.push(`/flies/${fly.id}`)}
@@ -39,9 +39,7 @@ export function AssignedSlotCard({ slot, onMove }: Props): ReactElement {
           <Text variant="label" numberOfLines={2}>
             <FlyName fly={fly} />
           </Text>
-          <Text variant="tag" color="accent" numberOfLines={2}>
-            {formatSlot(slot)}
-          </Text>
+          <SlotLocation slot={slot} />
           <Text
             variant="detail"
             color={slot.count === 0 ? 'warning' : 'muted-foreground'}
@@ -53,6 +51,6 @@ export function AssignedSlotCard({ slot, onMove }: Props): ReactElement {
         <Icon name="chevron-right" color="muted-foreground" />
       </Touchable>
       <SlotControls slot={slot} onMove={onMove} />
-    </Card>
+    </SlotCard>
   );
 }

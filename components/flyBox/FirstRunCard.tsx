@@ -33,8 +33,8 @@ export function FirstRunCard(): ReactElement {
           Know where every fly is
         </Text>
         <Text variant="detail" color="white">
-          Link your Riseform kit, or lay out the box you already carry. Your own
-          flies come first in every match.
+          Link your Riseform kit, or lay out a box of your own. Flies you carry
+          come first in a match.
         </Text>
       </View>
       <View className="gap-2">

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 
 import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useFlySlotActions } from '@/hooks/useFlySlotActions';
-import { formatSlot, type Slot } from '@/lib/domain/flyBox/slot';
+import type { Slot } from '@/lib/domain/flyBox/slot';
 import type { Fly } from '@/lib/domain/records/flyBox';
 
 import { FlyPickerSheet } from './FlyPickerSheet';
+import { SlotCard } from './SlotCard';
+import { SlotLocation } from './SlotLocation';
 
 export function FreeSlotCard({ slot }: { slot: Slot }): ReactElement {
   const { assignFly } = useFlySlotActions();
@@ -23,7 +24,7 @@ export function FreeSlotCard({ slot }: { slot: Slot }): ReactElement {
   }
 
   return (
-    <Card className="gap-2 p-2">
+    <SlotCard>
       <View className="flex-row items-center gap-3">
         <Illustration
           source={SCENE_ILLUSTRATIONS['empty-fly-box']}
@@ -31,9 +32,7 @@ export function FreeSlotCard({ slot }: { slot: Slot }): ReactElement {
         />
         <View className="flex-1">
           <Text variant="label">Empty slot</Text>
-          <Text variant="tag" color="accent" numberOfLines={2}>
-            {formatSlot(slot)}
-          </Text>
+          <SlotLocation slot={slot} />
         </View>
       </View>
       <View className="flex-row flex-wrap gap-1.5">
@@ -55,6 +54,6 @@ export function FreeSlotCard({ slot }: { slot: Slot }): ReactElement {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Card>
+    </SlotCard>
   );
 }

@@ -67,7 +67,7 @@ export function SlotPickerSheet({
       <View className="flex-1 gap-2 px-4">
         <Text variant="detail" color="muted-foreground">
           {sourceSlot
-            ? 'Tap its new slot. If another fly is there, they trade places.'
+            ? 'Tap an empty slot, or a fly to swap with.'
             : 'Tap an empty slot.'}
         </Text>
         <BoxChips boxes={boxes} selectedId={box.id} onSelect={setBoxId} />

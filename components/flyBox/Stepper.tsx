@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -20,6 +20,12 @@ export function Stepper({
   onChange,
 }: Props): ReactElement {
   const noun = label.toLowerCase();
+
+  function changeValue(nextValue: number): void {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(`${label}: ${nextValue}`);
+  }
+
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="label" className="flex-1">
@@ -30,13 +36,9 @@ export function Stepper({
         icon="minus"
         variant="secondary"
         isDisabled={value <= 1}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text
-        aria-live="polite"
-        variant="subheading"
-        className="min-w-9 text-center"
-      >
+      <Text variant="subheading" className="min-w-9 text-center">
         {value}
       </Text>
       <IconButton
@@ -44,7 +46,7 @@ export function Stepper({
         icon="plus"
         variant="secondary"
         isDisabled={value >= maxValue}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </View>
   );

@@ -54,8 +54,8 @@ export function FlyDetail({ fly }: { fly: Fly }): ReactElement {
       }
     >
       <FlyHero fly={fly} />
-      {fly.owner === 'kit' && <FlyVariants fly={fly} />}
       <FlySlots fly={fly} />
+      {fly.owner === 'kit' && <FlyVariants fly={fly} />}
       <FlyNotes fly={fly} />
       <Section title="How to rig it">
         <RigCard fly={fly} presentation={presentation} />

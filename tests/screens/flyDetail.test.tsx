@@ -54,9 +54,9 @@ test('a slot with its count links to the box', async () => {
 test('another size shows its own slot', async () => {
   await openWithKit(PATH);
 
-  await pressControl('radio', 'Olive #16');
+  await pressControl('radio', '#20');
 
-  expect(await screen.findByText('Box 2, row C, slot 3')).toBeOnTheScreen();
+  expect(await screen.findByText('Box 2, row C, slot 5')).toBeOnTheScreen();
 });
 
 test('"Add to a box" puts the fly in the chosen slot', async () => {
@@ -78,6 +78,14 @@ test('"Add to a box" offers a new box when every slot is taken', async () => {
   expect(
     await screen.findByRole('button', { name: 'New box' })
   ).toBeOnTheScreen();
+});
+
+test('an imitated insect opens its page at that stage', async () => {
+  await openWithoutKit(PATH);
+
+  await pressButton(/^Mayfly emerger/);
+
+  expect(await screen.findByRole('tab', { name: 'Emerger' })).toBeSelected();
 });
 
 test('"Log a catch" fills in the fly', async () => {

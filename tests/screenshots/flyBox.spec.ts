@@ -8,7 +8,9 @@ import {
   createSparkleDunInput,
 } from '@/tests/helpers/factories/flyBox';
 import { openApp } from '@/tests/helpers/openApp';
+import { clickButton } from '@/tests/helpers/pageActions';
 import { pickGalleryPhoto } from '@/tests/helpers/pickGalleryPhoto';
+import { reloadWithPendingRead } from '@/tests/helpers/reloadWithPendingRead';
 import { loadNymphPhoto } from '@/tests/helpers/testPhotos';
 
 const KIT_OWNER = { login: 'subscriber', isOnline: false };
@@ -22,10 +24,6 @@ const CHEST_PACK = [
   createEntryInput({ row: 'B', col: 2, flyId: 'woolly-bugger-olive-10' }),
   createEntryInput({ row: 'C', col: 4, flyId: 'hares-ear-tan-14', count: 2 }),
 ];
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('kit box, add menu and search', async ({ page }) => {
   await openApp(page, '/fly-box', KIT_OWNER);
@@ -81,6 +79,13 @@ test('wide box with long names', async ({ page }) => {
   await clickButton(page, /^Extended-body/);
   await page.getByText('My fly', { exact: true }).waitFor();
   await captureScreen(page, 'fly-detail-custom');
+
+  await clickButton(page, 'Edit fly');
+  await page.getByRole('radio', { name: '#20', exact: true }).click();
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Edit fly');
+  await page.getByText('Discard').waitFor();
+  await captureScreen(page, 'fly-form-edit-draft');
 });
 
 test('first run', async ({ page }) => {
@@ -123,7 +128,7 @@ test('restock list', async ({ page }) => {
   await page.getByText('Share list').waitFor();
   await captureScreen(page, 'restock');
 
-  await clickButton(page, 'All restocked');
+  await clickButton(page, 'Restock all');
   await captureScreen(page, 'restock-empty');
 });
 
@@ -171,4 +176,15 @@ test('missing slot', async ({ page }) => {
   await openApp(page, '/find-fly?slotId=unknown', { isOnline: false });
   await page.getByText('Slot not found').waitFor();
   await captureScreen(page, 'find-fly-missing');
+});
+
+test('Fly Box loading, then unreadable', async ({ page }) => {
+  await openApp(page, '/fly-box', { isOnline: false, records: CHEST_PACK });
+  const rejectRead = await reloadWithPendingRead(page);
+  await page.getByLabel('Loading your fly box').waitFor();
+  await captureScreen(page, 'fly-box-loading');
+
+  await rejectRead();
+  await page.getByText("Couldn't open your fly box").waitFor();
+  await captureScreen(page, 'fly-box-error');
 });

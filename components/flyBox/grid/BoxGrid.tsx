@@ -114,7 +114,7 @@ export function BoxGrid({
   }
 
   return (
-    <View className="shrink overflow-hidden rounded-3xl bg-navy">
+    <View className="shrink overflow-hidden rounded-3xl bg-navy pb-2">
       {header}
       <Animated.ScrollView
         ref={scrollViewRef}
@@ -157,8 +157,9 @@ export function BoxGrid({
             renderItem={renderRow}
             onLoad={() => setIsListLoaded(true)}
             nestedScrollEnabled
+            persistentScrollbar
             indicatorStyle="white"
-            contentContainerStyle={{ paddingBottom: GRID_PADDING }}
+            contentContainerStyle={{ paddingVertical: GRID_PADDING / 2 }}
           />
         </View>
       </Animated.ScrollView>

@@ -2,8 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Text, type TextColor } from '@/components/ui/Text';
 
-/** Rows have a fixed height. The slot card repeats this text at the full font scale. */
-const MAX_GRID_FONT_SCALE = 1.4;
+import { MAX_GRID_FONT_SCALE } from './gridLayout';
 
 export function GridLabel({
   color = 'white',

@@ -10,10 +10,14 @@ import { BRAND_COLORS } from '@/lib/theme/tokens';
 import { GridLabel } from './GridLabel';
 import { ROW_LABEL_WIDTH } from './gridLayout';
 
+/** How far the selected slot extends beyond its column. */
+const SELECTION_OVERFLOW = 4;
+
 const styles = StyleSheet.create({
   label: {
     zIndex: 2,
-    width: ROW_LABEL_WIDTH,
+    width: ROW_LABEL_WIDTH - SELECTION_OVERFLOW,
+    marginRight: SELECTION_OVERFLOW,
     justifyContent: 'center',
     backgroundColor: BRAND_COLORS.navy,
   },

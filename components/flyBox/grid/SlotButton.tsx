@@ -1,25 +1,23 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatFlyName } from '@/lib/domain/flyBox/formatFly';
-import {
-  formatSlotCount,
-  isAssignedSlot,
-  type Slot,
-} from '@/lib/domain/flyBox/slot';
+import { formatSlotCount, type Slot } from '@/lib/domain/flyBox/slot';
 import { BRAND_COLORS } from '@/lib/theme/tokens';
 
-import { AssignedSlotTile, FreeSlotTile } from './SlotTile';
+import { SlotTile } from './SlotTile';
 
 const styles = StyleSheet.create({
   selected: {
     zIndex: 1,
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: BRAND_COLORS.highlight,
     backgroundColor: BRAND_COLORS.highlight,
-    boxShadow: `0 0 12px 1px ${BRAND_COLORS.highlight}`,
+    boxShadow: `0 0 8px ${BRAND_COLORS.highlight}`,
   },
-  dimmed: { opacity: 0.7 },
+  dimmed: { opacity: 0.78 },
 });
 
 interface Props {
@@ -61,16 +59,7 @@ export const SlotButton = memo(function SlotButton({
           : (isDimmed || isDisabled) && styles.dimmed,
       ]}
     >
-      {isAssignedSlot(slot) ? (
-        <AssignedSlotTile slot={slot} />
-      ) : (
-        <FreeSlotTile />
-      )}
-      {isSelected && (
-        <View className="absolute bottom-0 right-0 h-[19px] w-[19px] items-center justify-center rounded-full bg-orange">
-          <Icon name="target" size={15} color="white" />
-        </View>
-      )}
+      <SlotTile slot={slot} isSelected={isSelected} />
     </Touchable>
   );
 });

@@ -12,6 +12,7 @@ interface Props {
   flies: readonly Fly[];
   inventory: FlyInventory;
   emptyState: ReactElement;
+  footer?: ReactElement;
   bottomInset: number;
   /** The default opens Fly Detail. */
   onSelect?: (fly: Fly) => void;
@@ -21,6 +22,7 @@ export function FlyList({
   flies,
   inventory,
   emptyState,
+  footer,
   bottomInset,
   onSelect,
 }: Props): ReactElement {
@@ -43,6 +45,7 @@ export function FlyList({
       keyExtractor={({ id }) => id}
       renderItem={renderFly}
       ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
       // By default, a fly that is inserted first would be above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

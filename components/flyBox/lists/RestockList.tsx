@@ -37,7 +37,6 @@ export function RestockList({
         />
         <Button
           label="Restocked"
-          icon="check"
           variant="secondary"
           onPress={() => restockSlots([slot])}
         />
@@ -67,7 +66,7 @@ export function RestockList({
             trailing={
               slots.length > 1 && (
                 <TextButton
-                  label="All restocked"
+                  label="Restock all"
                   onPress={() => restockSlots(slots)}
                 />
               )

@@ -1,3 +1,4 @@
+import type { Fly } from '../records/flyBox';
 import {
   getRowIndex,
   getRowLetter,
@@ -30,15 +31,19 @@ export function listDisplacedSlots(
     .filter((slot) => !isInsideGrid(slot, size));
 }
 
-/** Returns the row-major indexes, in a grid of `size`, of the assigned slots inside it. */
-export function getAssignedIndexes(
+/** Returns the flies inside a grid of `size`, by their row-major index in it. */
+export function getFliesByIndex(
   slots: readonly Slot[],
   size: GridSize
-): Set<number> {
-  return new Set(
+): Map<number, Fly> {
+  return new Map(
     slots
-      .filter((slot) => isAssignedSlot(slot) && isInsideGrid(slot, size))
-      .map(({ row, col }) => getRowIndex(row) * size.columnCount + col - 1)
+      .filter(isAssignedSlot)
+      .filter((slot) => isInsideGrid(slot, size))
+      .map(({ row, col, fly }) => [
+        getRowIndex(row) * size.columnCount + col - 1,
+        fly,
+      ])
   );
 }
 
@@ -48,11 +53,11 @@ export function relocateDisplacedFlies(
   size: GridSize
 ): Slot[] {
   const { rowCount, columnCount } = size;
-  const assignedIndexes = getAssignedIndexes(slots, size);
+  const fliesByIndex = getFliesByIndex(slots, size);
   const freeIndexes = Array.from(
     { length: rowCount * columnCount },
     (_, index) => index
-  ).filter((index) => !assignedIndexes.has(index));
+  ).filter((index) => !fliesByIndex.has(index));
   const displacedSlots = listDisplacedSlots(slots, size);
   if (displacedSlots.length > freeIndexes.length) {
     throw new RangeError(
