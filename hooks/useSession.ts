@@ -65,3 +65,10 @@ export function useIsSessionRevoked(): boolean {
   if (!account || authenticatedUserId === undefined) return false;
   return authenticatedUserId !== account.userId;
 }
+
+/** True when the user is signed in and the session is not revoked. */
+export function useHasValidSession(): boolean {
+  const account = useAccount();
+  const isSessionRevoked = useIsSessionRevoked();
+  return account !== null && !isSessionRevoked;
+}

@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import type { ReactElement } from 'react';
 
 import { openPaywall } from '@/components/subscription/openPaywall';
@@ -8,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { getErrorCode } from '@/lib/api/client';
 
 const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
   'functions/unauthenticated': 'Sign in again to get a second opinion.',
@@ -19,9 +19,8 @@ const MESSAGES_BY_ERROR_CODE: Record<string, string> = {
 };
 
 function getErrorMessage(error: Error): string {
-  const code = error instanceof FirebaseError ? error.code : '';
   return (
-    MESSAGES_BY_ERROR_CODE[code] ??
+    MESSAGES_BY_ERROR_CODE[getErrorCode(error) ?? ''] ??
     'No answer came back. Check your signal and try again.'
   );
 }

@@ -9,8 +9,8 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCatalog } from '@/hooks/useCatalog';
-import { BODY_COLOR_LABELS } from '@/lib/domain/angling';
 import { getInsect, getStageGuide } from '@/lib/domain/catalog/insectLookup';
+import { listTraits } from '@/lib/domain/journal/identification';
 import type { MatchResult } from '@/lib/domain/matching/matchFlies';
 import type { Observation } from '@/lib/domain/matching/observation';
 import { getSpecimenKey } from '@/lib/domain/specimen';
@@ -22,16 +22,16 @@ interface Props {
 }
 
 export function MatchSummary({
-  observation: { specimen, hookSize, color },
+  observation,
   hatchName,
   result,
 }: Props): ReactElement {
   const catalog = useCatalog();
+  const { specimen } = observation;
   const { name } = getInsect(catalog, specimen.insectId);
   const traits = [
     specimen.stage !== 'any' && getStageGuide(catalog, specimen).label,
-    color !== null && BODY_COLOR_LABELS[color],
-    hookSize !== null && `#${hookSize}`,
+    ...listTraits(observation),
   ].filter(Boolean);
 
   return (

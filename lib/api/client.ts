@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import type { z } from 'zod';
@@ -25,4 +26,9 @@ export async function callFunction<Response>(
   const call = httpsCallable(functions, name, { timeout: timeoutMs });
   const { data } = await withTimeout(call(request), timeoutMs);
   return responseSchema.parse(data);
+}
+
+/** Returns a code such as `functions/not-found`, or null when `error` is not from Firebase. */
+export function getErrorCode(error: unknown): string | null {
+  return error instanceof FirebaseError ? error.code : null;
 }
