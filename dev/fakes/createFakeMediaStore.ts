@@ -31,5 +31,8 @@ export function createFakeMediaStore(mockServerUrl: string): MediaStore {
     async remove(key) {
       await sendRequest(key, { method: 'DELETE' });
     },
+    async restore(key) {
+      await sendRequest(key, { method: 'POST' });
+    },
   };
 }

@@ -36,5 +36,9 @@ export function createMediaStore(functions: Functions): MediaStore {
     async remove(key) {
       await callFunction(functions, 'removeMedia', { key }, z.null());
     },
+
+    async restore(key) {
+      await callFunction(functions, 'restoreMedia', { key }, z.null());
+    },
   };
 }

@@ -4,4 +4,6 @@ export interface MediaStore {
   /** Resolves to null when no photo is stored under `key`. */
   get(key: string): Promise<Uint8Array | null>;
   remove(key: string): Promise<void>;
+  /** Reverts `remove`. Does nothing when the server no longer retains the photo. */
+  restore(key: string): Promise<void>;
 }

@@ -32,8 +32,9 @@ async function uploadPhoto(
 ): Promise<void> {
   const jpeg = await context.files.readFile(getPhotoPath(photoKey));
   if (!context.isActive()) throw new Error(`Upload of ${photoKey} was aborted`);
-  // No retry can upload a missing file.
-  if (jpeg) await context.mediaStore.put(photoKey, jpeg);
+  // The file is missing when an edit restored a record whose photo this device never downloaded.
+  if (jpeg === null) await context.mediaStore.restore(photoKey);
+  else await context.mediaStore.put(photoKey, jpeg);
 }
 
 async function removePhoto(

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -13,7 +13,15 @@ function getFilePath(key: string): string {
   return path.join(MEDIA_DIRECTORY, `${encodeURIComponent(key)}.jpg`);
 }
 
-/** The files of the fake `MediaStore`. A body is base64, and empty for a missing photo. */
+function getRemovedFilePath(key: string): string {
+  return `${getFilePath(key)}.removed`;
+}
+
+async function renameIfExists(oldPath: string, newPath: string): Promise<void> {
+  if (existsSync(oldPath)) await rename(oldPath, newPath);
+}
+
+/** The files of the fake `MediaStore`. A body is base64, and empty for a missing photo. POST reverts DELETE. */
 export const mediaMock: MockService = {
   path: '/media',
   router: Router()
@@ -33,7 +41,17 @@ export const mediaMock: MockService = {
       );
     })
     .delete('/:key', async ({ params }, response) => {
-      await rm(getFilePath(params.key), { force: true });
+      await renameIfExists(
+        getFilePath(params.key),
+        getRemovedFilePath(params.key)
+      );
+      response.end();
+    })
+    .post('/:key', async ({ params }, response) => {
+      await renameIfExists(
+        getRemovedFilePath(params.key),
+        getFilePath(params.key)
+      );
       response.end();
     }),
 };

@@ -57,6 +57,19 @@ describe.each([
 
   it('ignores the removal of an unknown key', () =>
     expect(getStore().remove(key)).resolves.toBeUndefined());
+
+  it('restores a removed photo', async () => {
+    const jpeg = await createJpeg();
+    await getStore().put(key, jpeg);
+    await getStore().remove(key);
+
+    await getStore().restore(key);
+
+    expect(await getStore().get(key)).toEqual(jpeg);
+  });
+
+  it('ignores the restoration of an unknown key', () =>
+    expect(getStore().restore(key)).resolves.toBeUndefined());
 });
 
 it('stores a photo without its EXIF and with the same pixels', async () => {

@@ -137,3 +137,18 @@ describe('with a second device', () => {
     });
   });
 });
+
+it('a record restored by a device that never downloaded its photo keeps the photo', async () => {
+  const secondDevice = await createSecondDevice(device);
+  await syncInOrder(device, secondDevice);
+  await device.deleteCatch();
+  secondDevice.clock.advanceTime(millisecondsInHour);
+  await secondDevice.saveCatch({
+    ...createPhotoFields('photo-1'),
+    note: 'Edited',
+  });
+
+  await syncInOrder(device, secondDevice, device);
+
+  expect(await device.mediaStore.get('photo-1')).toEqual(PHOTO_BYTES);
+});
