@@ -4,7 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { getChangedValues } from '@/lib/domain/getChangedValues';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
-import { getOwnerKey } from '@/lib/storage/storageKeys';
+import { getDraftKey } from '@/lib/storage/storageKeys';
 
 import { useServices } from './useAppContext';
 import { useOwnerId } from './useSession';
@@ -49,7 +49,9 @@ export function useFormDraft<Values extends FieldValues, Output>(
   { isEditing = false }: DraftOptions = {}
 ): FormDraft {
   const { storage } = useServices();
-  const storageKey = getOwnerKey(useOwnerId(), 'drafts', draftName);
+  const storageKey = getDraftKey(useOwnerId(), draftName);
+  // Signing in changes `storageKey`, and must not replace the values of an open form.
+  const [initialStorageKey] = useState(storageKey);
   const writeDraft = useMemo(
     () => createDraftWriter(storage, storageKey),
     [storage, storageKey]
@@ -59,7 +61,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
 
   useEffect(() => {
     async function restoreDraft(): Promise<void> {
-      const json = await storage.getItem(storageKey);
+      const json = await storage.getItem(initialStorageKey);
       if (json !== null)
         reset(
           { ...initialValues, ...JSON.parse(json) },
@@ -68,7 +70,7 @@ export function useFormDraft<Values extends FieldValues, Output>(
       setStatus(json === null ? 'empty' : 'restored');
     }
     restoreDraft().catch(() => setStatus('empty'));
-  }, [initialValues, reset, storage, storageKey]);
+  }, [initialStorageKey, initialValues, reset, storage]);
 
   useEffect(() => {
     if (status === 'loading') return;

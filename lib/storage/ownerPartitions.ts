@@ -1,15 +1,29 @@
-import { COLLECTION_NAMES } from '@/lib/domain/records/collections';
-import { getPhotoPath } from '@/lib/domain/records/fields';
+import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
 
 import { commitChanges, type StorageServices } from './commitChanges';
 import { ensureFormatVersion } from './formatVersion';
 import { listOwnerKeys, loadPartition } from './loadPartition';
 import type { Partition } from './partition';
 import { createWriteChanges } from './recordChanges';
-import { getKeySegments, LOCAL_OWNER_ID } from './storageKeys';
+import { getDraftKey, getKeySegments, LOCAL_OWNER_ID } from './storageKeys';
 import { getPhotoKey } from './storedValues';
 
-const ADOPTED_SECTIONS = ['records', 'photoTasks'];
+const ADOPTED_SECTIONS = ['records', 'photoTasks', 'drafts'];
+
+/** A local draft was written after the last sign-out, so it replaces the account's older one. */
+async function copyDrafts(
+  storage: KeyValueStorage,
+  localKeys: string[],
+  ownerId: string
+): Promise<void> {
+  for (const key of localKeys) {
+    const [section, draftName] = getKeySegments(key);
+    if (section !== 'drafts') continue;
+    const json = await storage.getItem(key);
+    if (json !== null)
+      await storage.setItem(getDraftKey(ownerId, draftName), json);
+  }
+}
 
 /** Copies before it removes, so an interrupted adoption completes on the next load. */
 async function adoptLocalRecords(
@@ -31,10 +45,11 @@ async function adoptLocalRecords(
     return createWriteChanges(partition, collection, version);
   });
   await commitChanges(services, partition, changes);
+  await copyDrafts(storage, adoptedKeys, partition.ownerId);
   await storage.multiRemove(adoptedKeys);
 }
 
-/** Loads the partition of `ownerId`. An account also takes over the local records. */
+/** Loads the partition of `ownerId`. An account also takes over the local records and drafts. */
 export async function openPartition(
   services: StorageServices,
   ownerId: string
@@ -51,14 +66,6 @@ export async function wipePartition(
   ownerId: string
 ): Promise<void> {
   const partition = await loadPartition(storage, ownerId);
-  const photoKeys = [
-    ...COLLECTION_NAMES.flatMap((collection) =>
-      partition.listRecords(collection).map(getPhotoKey)
-    ),
-    ...partition.listPhotoTasks().map(({ photoKey }) => photoKey),
-  ];
-  for (const photoKey of photoKeys) {
-    if (photoKey) await files.deleteFile(getPhotoPath(photoKey));
-  }
+  for (const path of partition.listPhotoPaths()) await files.deleteFile(path);
   await storage.multiRemove(await listOwnerKeys(storage, ownerId));
 }

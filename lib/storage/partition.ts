@@ -3,6 +3,7 @@ import {
   type CollectionName,
   type RecordReference,
 } from '@/lib/domain/records/collections';
+import { getPhotoPath } from '@/lib/domain/records/fields';
 
 import { PendingQueue } from './pendingQueue';
 import { SnapshotMap } from './snapshotMap';
@@ -69,6 +70,17 @@ export class Partition {
     }
     this.unreadablePaths.delete(path);
     this.updatePendingQueue(reference);
+  }
+
+  /** Returns the file path of each photo that a record or a photo task refers to. */
+  listPhotoPaths(): string[] {
+    const photoKeys = [
+      ...COLLECTION_NAMES.flatMap((collection) =>
+        this.listRecords(collection).map(getPhotoKey)
+      ),
+      ...this.listPhotoTasks().map(({ photoKey }) => photoKey),
+    ];
+    return photoKeys.filter((photoKey) => photoKey !== null).map(getPhotoPath);
   }
 
   listPhotoTasks(): readonly PhotoTask[] {

@@ -8,6 +8,10 @@ export function getOwnerKey(ownerId: string, ...segments: string[]): string {
   return `users/${ownerId}/${segments.join('/')}`;
 }
 
+export function getDraftKey(ownerId: string, draftName: string): string {
+  return getOwnerKey(ownerId, 'drafts', draftName);
+}
+
 /** Returns the `segments` that `getOwnerKey` joined into `ownerKey`. */
 export function getKeySegments(ownerKey: string): string[] {
   return ownerKey.split('/').slice(2);

@@ -1,4 +1,4 @@
-import { getOwnerKey, LOCAL_OWNER_ID } from '@/lib/storage/storageKeys';
+import { getDraftKey, LOCAL_OWNER_ID } from '@/lib/storage/storageKeys';
 import {
   createDevice,
   PHOTO_BYTES,
@@ -115,7 +115,7 @@ describe('wipeOwner', () => {
   });
 
   it('deletes every key and photo of the owner', async () => {
-    await device.storage.setItem(getOwnerKey(USER_ID, 'drafts', 'catch'), '{}');
+    await device.storage.setItem(getDraftKey(USER_ID, 'catch'), '{}');
 
     await wipeOwner(USER_ID);
 
@@ -148,5 +148,27 @@ describe('wipeOwner', () => {
     await device.syncNow();
 
     expect(await device.storage.getAllKeys()).toEqual(['formatVersion']);
+  });
+});
+
+describe('a draft written before sign-in', () => {
+  const getDraft = (ownerId) =>
+    device.storage.getItem(getDraftKey(ownerId, 'catch'));
+
+  beforeEach(async () => {
+    device = await createDevice({ ownerId: LOCAL_OWNER_ID });
+    await device.storage.setItem(
+      getDraftKey(LOCAL_OWNER_ID, 'catch'),
+      '{"note":"Tailout"}'
+    );
+    await openOwner(USER_ID);
+  });
+
+  it('joins the account', async () => {
+    expect(await getDraft(USER_ID)).toBe('{"note":"Tailout"}');
+  });
+
+  it('is not left for the next signed-out user', async () => {
+    expect(await getDraft(LOCAL_OWNER_ID)).toBeNull();
   });
 });
