@@ -83,6 +83,24 @@ async function moveToQuarantine(
   ]);
 }
 
+/** Applies a pulled version that an earlier release could not read. The cursor is past it, so no pull repeats it. */
+function recoverQuarantinedRecord(
+  partition: Partition,
+  [reference, json]: [RecordReference, string]
+): void {
+  const { collection } = reference;
+  const fields = parseFields(json);
+  const version = parseRecordVersion(collection, fields);
+  // A value with `syncState` was written on this device, not pulled.
+  if (!version || 'syncState' in fields) return;
+  const current = partition.getVersion(reference);
+  if (current && current.updatedAt >= version.updatedAt) return;
+  partition.setVersion({
+    collection,
+    record: { ...version, syncState: 'synced' },
+  });
+}
+
 /** Reads the partition of `ownerId`. Rejects when a read fails. */
 export async function loadPartition(
   storage: KeyValueStorage,
@@ -91,6 +109,7 @@ export async function loadPartition(
   const partition = new Partition(ownerId);
   const recordKeyPrefix = getOwnerKey(ownerId, 'records');
   const corruptRecords: [RecordReference, string][] = [];
+  const quarantinedRecords: [RecordReference, string][] = [];
   const keys = await listOwnerKeys(storage, ownerId);
 
   for (let index = 0; index < keys.length; index += KEYS_PER_READ) {
@@ -101,11 +120,15 @@ export async function loadPartition(
       if (json === null) continue;
       const change = decodeItem(key, json);
       if (change) applyChange(partition, change);
-      if (change?.type === 'quarantine' && key.startsWith(recordKeyPrefix)) {
+      if (change?.type !== 'quarantine') continue;
+      if (key.startsWith(recordKeyPrefix))
         corruptRecords.push([change.reference, json]);
-      }
+      else quarantinedRecords.push([change.reference, json]);
     }
   }
+
+  for (const item of quarantinedRecords)
+    recoverQuarantinedRecord(partition, item);
 
   // On a full disk the corrupt values stay under their keys until the next load.
   await Promise.allSettled(

@@ -134,3 +134,30 @@ describe('stored data of format version 1', () => {
     );
   });
 });
+
+describe('a pulled version that an earlier release quarantined', () => {
+  async function restartWithQuarantinedVersion(updatedAtOffsetMs) {
+    const { syncState, ...fields } = device.getCatch();
+    await device.storage.setItem(
+      `users/${USER_ID}/quarantine/catches/catch-1`,
+      JSON.stringify({
+        ...fields,
+        note: 'Pulled',
+        updatedAt: fields.updatedAt + updatedAtOffsetMs,
+      })
+    );
+    return device.restartApp();
+  }
+
+  it('opens once it is readable', async () => {
+    const restarted = await restartWithQuarantinedVersion(1);
+
+    expect(restarted.getCatch().note).toBe('Pulled');
+  });
+
+  it('does not replace a later version', async () => {
+    const restarted = await restartWithQuarantinedVersion(-1);
+
+    expect(restarted.getCatch()).toEqual(device.getCatch());
+  });
+});
