@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase/firestore/lite';
 import pLimit from 'p-limit';
 
 import { fetchProfile, pushDisplayUnits } from '@/lib/api/profile';
+import { getChangedValues } from '@/lib/domain/getChangedValues';
 import type { SessionStore } from '@/lib/store/sessionStore';
 
 /** Refreshes run one at a time, so an older response never replaces a newer one. */
@@ -11,7 +12,11 @@ async function syncProfile(
   firestore: Firestore,
   session: SessionStore
 ): Promise<void> {
-  const { account, pendingDisplayUnits } = session.getState();
+  const {
+    account,
+    pendingDisplayUnits,
+    profile: initialProfile,
+  } = session.getState();
   if (!account) return;
 
   if (pendingDisplayUnits) {
@@ -19,12 +24,15 @@ async function syncProfile(
   }
   const profile = await fetchProfile(firestore, account.userId);
 
-  // The user or the units may have changed during the requests.
+  // The user, the units or the subscription may have changed during the requests.
   const latest = session.getState();
   if (latest.account?.userId !== account.userId) return;
   const areUnitsPushed = latest.pendingDisplayUnits === pendingDisplayUnits;
   await session.saveState({
-    profile,
+    profile: {
+      ...profile,
+      ...getChangedValues(initialProfile, latest.profile),
+    },
     pendingDisplayUnits: areUnitsPushed ? null : latest.pendingDisplayUnits,
   });
 }

@@ -69,3 +69,19 @@ test('a slow response does not replace the result of a later refresh', async () 
 
   expect(session.getState().profile).toEqual(GUIDE_PROFILE);
 });
+
+test('a slow response does not revert a purchase that completed meanwhile', async () => {
+  fetchProfile.mockImplementation(async () => {
+    await session.saveState({
+      profile: { ...DEFAULT_PROFILE, subStatus: 'active' },
+    });
+    return GUIDE_PROFILE;
+  });
+
+  await refreshProfile(firestore, session);
+
+  expect(session.getState().profile).toEqual({
+    ...GUIDE_PROFILE,
+    subStatus: 'active',
+  });
+});
