@@ -1,6 +1,7 @@
 import { useAccountLifecycle } from '@/hooks/useAccountLifecycle';
 import { useConditionsBackfill } from '@/hooks/useConditionsBackfill';
 import { useModelUpdates } from '@/hooks/useModelUpdates';
+import { usePhotoCleanup } from '@/hooks/usePhotoCleanup';
 import { useGalleryRecovery } from '@/hooks/usePhotoImport';
 import { useReportSender } from '@/hooks/useReportSender';
 import { useSubscriptionLifecycle } from '@/hooks/useSubscriptionLifecycle';
@@ -12,6 +13,7 @@ export function BackgroundTasks(): null {
   useSyncLifecycle();
   useModelUpdates();
   useGalleryRecovery();
+  usePhotoCleanup();
   useSubscriptionLifecycle();
   useReportSender();
   useConditionsBackfill();

@@ -1,11 +1,10 @@
 import { deleteRemoteAccount, isAccountDeleted } from '@/lib/api/account';
 import { createSignOutChanges } from '@/lib/auth/signOut';
+import { deleteUnreferencedPhotos } from '@/lib/photos/deleteUnreferencedPhotos';
 import type { FirebaseConnection } from '@/lib/services/firebase';
 import type { StorageServices } from '@/lib/storage/commitChanges';
 import type { Stores } from '@/lib/store/createStores';
 import type { SessionStore } from '@/lib/store/sessionStore';
-
-import { deleteUnreferencedPhotos } from './deleteUnreferencedPhotos';
 
 type DeletionStores = Pick<Stores, 'records' | 'session'>;
 
@@ -18,7 +17,7 @@ export async function runPendingWipe(
   if (userId === null) return;
 
   await records.getState().wipeOwner(userId);
-  await deleteUnreferencedPhotos(services);
+  await deleteUnreferencedPhotos(services, records.getState().partition);
   await services.files.deleteTemporaryFiles();
   await session.saveState({ pendingWipeUserId: null });
 }

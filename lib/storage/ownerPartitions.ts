@@ -6,7 +6,6 @@ import { listOwnerKeys, loadPartition } from './loadPartition';
 import type { Partition } from './partition';
 import { createWriteChanges } from './recordChanges';
 import { getDraftKey, getKeySegments, LOCAL_OWNER_ID } from './storageKeys';
-import { getPhotoKey } from './storedValues';
 
 const ADOPTED_SECTIONS = ['records', 'photoTasks', 'drafts'];
 

@@ -115,3 +115,16 @@ it("pulls another device's record when the app returns to the foreground", async
     )
   );
 });
+
+it('a launch deletes a photo that no record or draft refers to', async () => {
+  const { services, restartApp } = await renderApp('/sync', {
+    isOnline: false,
+  });
+  await services.files.writeFile('photos/discarded.jpg', new Uint8Array(1));
+
+  await restartApp('/sync');
+
+  await waitFor(async () =>
+    expect(await services.files.listFiles('photos')).toEqual([])
+  );
+});
