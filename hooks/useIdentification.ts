@@ -6,6 +6,7 @@ import type { Observation } from '@/lib/domain/matching/observation';
 import { NO_PHOTO } from '@/lib/domain/records/fields';
 import { getDeviceUtcOffsetMinutes } from '@/lib/domain/time';
 import type { RecordFields } from '@/lib/storage/recordChanges';
+import { getIdentificationKey } from '@/lib/store/identifyStore';
 import { showSaveError } from '@/lib/toast';
 
 import { useServices } from './useAppContext';
@@ -14,8 +15,8 @@ import { useIdentifyState, useIdentifyStore } from './useIdentifyFlow';
 import { useRecordActions } from './useRecords';
 
 /**
- * Counts and saves the identification once per photo and insect, and returns
- * its current fields. The photo is stored only with a Hatch Log entry.
+ * Counts and saves the identification once, and returns its current fields.
+ * The photo is stored only with a Hatch Log entry.
  */
 export function useIdentification({
   specimen,
@@ -27,9 +28,8 @@ export function useIdentification({
   const countIdentification = useCountIdentification();
   const store = useIdentifyStore();
   const { photo, classification, identificationIds } = useIdentifyState();
-  const [id] = useState(
-    () => identificationIds[specimen.insectId] ?? createUuid()
-  );
+  const key = getIdentificationKey(photo, specimen);
+  const [id] = useState(() => identificationIds[key] ?? createUuid());
   const [createdAt] = useState(() => clock.getNow());
 
   const identification: RecordFields<'identifications'> = {
@@ -46,9 +46,9 @@ export function useIdentification({
   };
 
   const recordIdentification = useLatestCallback(async (): Promise<void> => {
-    if (identificationIds[specimen.insectId] === id) return;
+    if (identificationIds[key] === id) return;
     store.setState({
-      identificationIds: { ...identificationIds, [specimen.insectId]: id },
+      identificationIds: { ...identificationIds, [key]: id },
     });
     await Promise.all([
       countIdentification(id),

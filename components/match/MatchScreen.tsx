@@ -12,7 +12,9 @@ import { useFlyInventory } from '@/hooks/useFlyInventory';
 import { useProbableHatch, useWaterReading } from '@/hooks/useHatchConditions';
 import { useIdentification } from '@/hooks/useIdentification';
 import { useIdentifyState } from '@/hooks/useIdentifyFlow';
+import { useNow } from '@/hooks/useNow';
 import { matchFlies, type MatchQuery } from '@/lib/domain/matching/matchFlies';
+import { isOldPhoto } from '@/lib/domain/photoMetadata';
 
 import { MatchChips } from './MatchChips';
 import { MatchedFlies } from './MatchedFlies';
@@ -28,13 +30,18 @@ export function MatchScreen({
   const catalog = useCatalog();
   const inventory = useFlyInventory();
   const [chosenQuery, setChosenQuery] = useState(initialQuery);
-  const probable = useProbableHatch(chosenQuery);
+  const { photo } = useIdentifyState();
+  const now = useNow();
+  const probableToday = useProbableHatch(chosenQuery);
+  // Today's hatches do not predict the size or color of an insect in an old photo.
+  const probable = isOldPhoto(photo?.metadata ?? null, now)
+    ? null
+    : probableToday;
   const waterTempC = useWaterReading()?.waterTempC ?? null;
   const query = probable
     ? { ...chosenQuery, hookSize: probable.hookSize, color: probable.color }
     : chosenQuery;
   const identification = useIdentification(query);
-  const { photo } = useIdentifyState();
 
   const result = matchFlies(catalog, inventory, query);
   const { presentation } = result;

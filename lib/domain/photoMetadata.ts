@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
@@ -72,4 +72,13 @@ function parsePosition(exif: ExifTags): Position | null {
 
 export function parsePhotoMetadata(exif: ExifTags): PhotoMetadata {
   return { takenAt: parseCaptureTime(exif), position: parsePosition(exif) };
+}
+
+/** Returns true when the photo was taken more than a week before `now`. */
+export function isOldPhoto(
+  metadata: PhotoMetadata | null,
+  now: number
+): boolean {
+  const takenAt = metadata?.takenAt?.instant ?? now;
+  return now - takenAt > millisecondsInWeek;
 }

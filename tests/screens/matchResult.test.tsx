@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { getMatchedFlyLabels } from '@/tests/helpers/identifyActions';
+import { createAfternoonScenario } from '@/tests/helpers/hatchScenarios';
+import {
+  chooseRise,
+  getMatchedFlyLabels,
+} from '@/tests/helpers/identifyActions';
 import {
   pressButton,
   pressControl,
   renderApp,
 } from '@/tests/helpers/renderApp';
+import { readStoredRecords } from '@/tests/helpers/storedRecords';
+import { NYMPH_ILLUSTRATION_PATH } from '@/tests/helpers/testPhotos';
 
 const DUN_PATH = '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
 
@@ -75,4 +81,51 @@ test('a link with an impossible stage opens Manual Selection', async () => {
   });
 
   expect(await screen.findByText('What did you find?')).toBeOnTheScreen();
+});
+
+test('another stage from Manual Selection is saved as its own hatch', async () => {
+  const { services } = await renderApp('/identify/manual', {
+    login: 'subscriber',
+    isOnline: false,
+  });
+
+  for (const specimenName of ['Mayfly nymph', 'Mayfly dun']) {
+    await pressButton(specimenName);
+    await chooseRise('Sipping');
+    await pressButton('Save to Hatch Log');
+    await screen.findByText('View in Hatch Log');
+    await pressButton('Back');
+    await pressButton('Back');
+  }
+
+  expect(await readStoredRecords(services, 'hatches')).toHaveLength(2);
+});
+
+describe('on July 18', () => {
+  async function matchGalleryPhoto(DateTimeOriginal) {
+    const { services } = await renderApp('/identify', {
+      ...createAfternoonScenario(7),
+      storedValues: { region: { chosenRegion: 'rockies' } },
+    });
+    services.gallery.pickPhoto.mockResolvedValue({
+      uri: NYMPH_ILLUSTRATION_PATH,
+      exif: { DateTimeOriginal },
+    });
+    await pressButton('Gallery');
+    await pressButton('Identify this');
+    await pressButton('Read the rise');
+    await chooseRise('Sipping');
+  }
+
+  test('a photo from that morning gets the probable hatch', async () => {
+    await matchGalleryPhoto('2026:07:18 09:00:00');
+
+    expect(await screen.findByText(/^Probably /)).toBeOnTheScreen();
+  });
+
+  test('a photo from March gets no probable hatch', async () => {
+    await matchGalleryPhoto('2026:03:18 09:00:00');
+
+    expect(screen.queryByText(/^Probably /)).toBeNull();
+  });
 });
