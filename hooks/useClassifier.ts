@@ -63,15 +63,17 @@ export function useClassification(
   });
 }
 
+/** Sends `chosenCrop` of `image`. Without one, the server finds the insect in the whole photo. */
 export function useSecondOpinion(
-  image: ImageFile
+  image: ImageFile,
+  chosenCrop: CropRect | null
 ): UseMutationResult<Classification, Error, void> {
   const { firebase, imageEditor } = useServices();
   return useMutation({
     mutationFn: async () =>
       requestSecondOpinion(
         firebase.functions,
-        await encodePhoto(imageEditor, image)
+        await encodePhoto(imageEditor, image, chosenCrop ?? undefined)
       ),
   });
 }

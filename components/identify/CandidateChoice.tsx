@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useSecondOpinion } from '@/hooks/useClassifier';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useIdentifyStore } from '@/hooks/useIdentifyFlow';
+import { useIdentifyState, useIdentifyStore } from '@/hooks/useIdentifyFlow';
 import type { Classification } from '@/lib/classifier/candidates';
 import { formatSpecimen } from '@/lib/domain/catalog/insectLookup';
 import type { Candidate, Stage } from '@/lib/domain/specimen';
@@ -51,7 +51,7 @@ export function CandidateChoice({
   const catalog = useCatalog();
   const isOnline = useIsOnline();
   const store = useIdentifyStore();
-  const secondOpinion = useSecondOpinion(image);
+  const secondOpinion = useSecondOpinion(image, useIdentifyState().crop);
   const [choice, setChoice] = useState<Selection | null>(null);
 
   const classification = secondOpinion.data ?? deviceClassification;

@@ -52,6 +52,7 @@ export function CameraScreen({
     );
     return (
       <Screen title={title} onBack={onBack} footer={footer}>
+        {notice}
         {errorMessage !== undefined && (
           <Banner
             tone="danger"

@@ -1,18 +1,23 @@
 import { getFullFrame } from '@/lib/classifier/crop';
 import { MAX_PHOTO_BYTE_COUNT } from '@/lib/domain/records/fields';
-import type { ImageEditor, ImageFile } from '@/lib/services/imageEditor';
+import type {
+  CropRect,
+  ImageEditor,
+  ImageFile,
+} from '@/lib/services/imageEditor';
 
 const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2, 0.05];
 
-/** Encodes `image` at the highest quality that fits in `MAX_PHOTO_BYTE_COUNT`. */
+/** Encodes `crop` of `image` at the highest quality that fits in `MAX_PHOTO_BYTE_COUNT`. */
 export async function encodePhoto(
   imageEditor: ImageEditor,
-  image: ImageFile
+  image: ImageFile,
+  crop: CropRect = getFullFrame(image)
 ): Promise<Uint8Array> {
-  const { width, height } = image;
+  const { width, height } = crop;
   for (const quality of JPEG_QUALITIES) {
     const jpeg = await imageEditor.encodeJpeg(image, {
-      crop: getFullFrame(image),
+      crop,
       width,
       height,
       quality,

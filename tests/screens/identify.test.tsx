@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { CropEditor } from '@/components/identify/CropEditor';
 import {
   chooseRise,
   identifyGalleryPhoto,
@@ -39,6 +40,13 @@ describe('Capture', () => {
     ]) {
       expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
     }
+  });
+
+  test('a denied camera still shows the free identifications left', async () => {
+    await renderApp('/identify', { ...OFFLINE, camera: 'denied' });
+    await screen.findByText('Camera access is off');
+
+    expect(screen.getByText('3 free IDs left')).toBeOnTheScreen();
   });
 
   test('a camera that fails to start says so', async () => {
@@ -170,6 +178,26 @@ describe('Second opinion', () => {
         { timeout: 90_000 }
       )
     ).toBeOnTheScreen();
+  });
+
+  test('it is sent the frame that the angler chose', async () => {
+    const { services } = await openNotSure({ login: 'subscriber' });
+    await pressButton('Back');
+    await pressButton('Zoom in');
+    const { crop } = screen.UNSAFE_getByType(CropEditor).props;
+    await pressButton('Identify this');
+    await screen.findByText('Not sure');
+    const encodeJpeg = jest
+      .spyOn(services.imageEditor, 'encodeJpeg')
+      .mockRejectedValueOnce(new Error('Encoding failed'));
+
+    await pressButton('Get a second opinion');
+    await screen.findByText(/No answer came back/);
+
+    expect(encodeJpeg).toHaveBeenLastCalledWith(
+      expect.anything(),
+      expect.objectContaining({ crop })
+    );
   });
 
   test('a free user gets the paywall', async () => {
