@@ -1,8 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { downloadVideo, getVideoPath } from '@/lib/learn/videoFiles';
+import {
+  deleteReplacedVideos,
+  downloadVideo,
+  getVideoPath,
+} from '@/lib/learn/videoFiles';
 
 import { useServices } from './useAppContext';
+import { useCatalog } from './useCatalog';
 import { useIsOnline } from './useConnection';
 
 type VideoDownload =
@@ -25,12 +30,14 @@ export function useStoredVideo(sha256: string): UseQueryResult<string | null> {
 /** Downloads a published video once, and keeps it for offline use. */
 export function useVideoDownload(sha256: string): VideoDownload {
   const services = useServices();
+  const { tutorials } = useCatalog();
   const isOnline = useIsOnline();
   const storedVideo = useStoredVideo(sha256);
   const isMissing = !storedVideo.isPending && !storedVideo.data;
   const download = useQuery({
     queryKey: ['videoDownload', sha256],
     queryFn: async () => {
+      await deleteReplacedVideos(services.files, tutorials);
       await downloadVideo(services, sha256);
       return (await storedVideo.refetch({ throwOnError: true })).data;
     },

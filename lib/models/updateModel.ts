@@ -3,6 +3,7 @@ import { fetchModelManifest } from '@/lib/api/model';
 import type { ModelManifest } from '@/lib/classifier/manifest';
 import { createModelRunner } from '@/lib/classifier/modelRunner';
 import type { Services } from '@/lib/services/services';
+import { deleteOtherFiles } from '@/lib/storage/deleteOtherFiles';
 
 import {
   getCurrentManifest,
@@ -32,13 +33,13 @@ async function canRunModel(
   }
 }
 
-async function deleteOtherModels(
+function deleteOtherModels(
   { files }: Services,
   currentManifest: ModelManifest
 ): Promise<void> {
-  for (const path of await files.listFiles(MODELS_DIRECTORY)) {
-    if (path !== getModelPath(currentManifest)) await files.deleteFile(path);
-  }
+  return deleteOtherFiles(files, MODELS_DIRECTORY, [
+    getModelPath(currentManifest),
+  ]);
 }
 
 /**
@@ -48,6 +49,9 @@ async function deleteOtherModels(
 export async function updateModel(services: Services): Promise<boolean> {
   const { firestore } = services.firebase;
   const { getState, saveState } = await loadModelState(services.storage);
+  // An app update can bundle a model that supersedes the downloaded one.
+  await deleteOtherModels(services, getCurrentManifest(getState()));
+
   const manifest = await fetchModelManifest(firestore);
   if (
     manifest === null ||

@@ -274,6 +274,16 @@ describe('tutorial published after the release', () => {
     expect(await screen.findByTestId('video')).toBeOnTheScreen();
   });
 
+  test('deletes the video that it replaces', async () => {
+    const { services, setOnline } = await openPublishedTutorial(OFFLINE);
+    await services.files.writeFile('videos/replaced.mp4', randomBytes(64));
+
+    await setOnline(true);
+    await screen.findByTestId('video');
+
+    expect(await services.files.readFile('videos/replaced.mp4')).toBeNull();
+  });
+
   test('leaves no partial file after a failed write', async () => {
     const app = await openPublishedTutorial(OFFLINE);
 

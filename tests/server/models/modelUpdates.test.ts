@@ -120,6 +120,19 @@ test('a rejected model is deleted and not downloaded again', async () => {
   expect(services.modelRuntime.loadModel).toHaveBeenCalledTimes(1);
 });
 
+test('a downloaded model is deleted once the bundled one is as new', async () => {
+  const downloadedManifest = { ...bundledManifest, sha256: '0'.repeat(64) };
+  await services.files.writeFile(getModelPath(downloadedManifest), MODEL_BYTES);
+  await services.storage.setItem(
+    'model',
+    JSON.stringify({ downloadedManifest })
+  );
+
+  await updateModel(services);
+
+  expect(await services.files.listFiles('models')).toEqual([]);
+});
+
 test('a missing downloaded file leaves the bundled model working', async () => {
   const downloadedManifest = {
     ...bundledManifest,
