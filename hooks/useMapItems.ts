@@ -13,7 +13,7 @@ import { useEntitlement } from './useEntitlement';
 import { useFlowStations } from './useFlowStations';
 import { useGuideReports } from './useGuideReports';
 import { useRecords } from './useRecords';
-import { useAccount, useIsSessionRevoked } from './useSession';
+import { useHasValidSession } from './useSession';
 
 /** Why a visible layer is incomplete. */
 export type LayerStatus =
@@ -40,8 +40,7 @@ export function useMapItems(
 ): MapContent {
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const isSessionRevoked = useIsSessionRevoked();
-  const isSignedIn = useAccount() !== null && !isSessionRevoked;
+  const isSignedIn = useHasValidSession();
   const { canUse } = useEntitlement();
   const canShowStations =
     layers.stations && isSignedIn && !isAreaTooLarge(viewport);

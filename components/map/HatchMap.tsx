@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -19,8 +19,6 @@ import { LocateButton } from './LocateButton';
 import { MapCanvas } from './MapCanvas';
 import { MapNotice } from './MapNotice';
 import { MapItemSheet } from './sheets/MapItemSheet';
-
-const styles = StyleSheet.create({ controls: { pointerEvents: 'box-none' } });
 
 export function HatchMap(): ReactElement {
   const { map } = useServices();
@@ -65,8 +63,11 @@ export function HatchMap(): ReactElement {
   return (
     <>
       <TabScreen title="Hatch Map" trailing={headerButtons}>
-        <View className="flex-1">
-          {isMapShown && (
+        <View className="px-4 pb-2">
+          <LayerChips layers={layers} onToggle={toggleLayer} />
+        </View>
+        {isMapShown ? (
+          <View className="flex-1 px-4 pt-3">
             <MapCanvas
               map={map}
               viewport={viewport}
@@ -75,28 +76,23 @@ export function HatchMap(): ReactElement {
               selectedItem={selectedItem}
               onSelect={selectItem}
             />
-          )}
-          <View className="gap-1 px-4 py-2" style={styles.controls}>
-            <LayerChips layers={layers} onToggle={toggleLayer} />
-            {isMapShown && !selectedItem && (
+            {!selectedItem && (
               <MapNotice
                 content={content}
                 visibleBounds={viewport.visibleBounds}
                 isLocating={location.isLocating}
               />
             )}
-          </View>
-          {isMapShown ? (
             <LocateButton onPress={location.locateUser} />
-          ) : (
-            <NearbyList
-              content={content}
-              viewport={viewport}
-              location={location}
-              onSelect={selectItem}
-            />
-          )}
-        </View>
+          </View>
+        ) : (
+          <NearbyList
+            content={content}
+            viewport={viewport}
+            location={location}
+            onSelect={selectItem}
+          />
+        )}
       </TabScreen>
       {selectedItem && (
         <MapItemSheet item={selectedItem} onClose={() => selectItem(null)} />

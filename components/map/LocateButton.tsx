@@ -12,7 +12,7 @@ export function LocateButton({
 }): ReactElement {
   return (
     <View
-      className="absolute right-4 rounded-full"
+      className="absolute right-4 rounded-full border border-border"
       style={[SHADOWS.raised, { bottom: useTabBarInset() }]}
     >
       <IconButton label="My location" icon="crosshairs-gps" onPress={onPress} />

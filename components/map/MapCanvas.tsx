@@ -20,11 +20,11 @@ import {
 import type { MapService } from '@/lib/services/map';
 
 import { ClusterMarker } from './markers/ClusterMarker';
+import { getMarkerStyle } from './markers/markerStyles';
 import { SameSpotSheet } from './sheets/SameSpotSheet';
 
-const LAYER_CHIPS_HEIGHT = 56;
-/** Keeps a selected marker above its sheet. */
-const SELECTED_MARKER_TOP_RATIO = 0.1;
+/** Each puts a selected marker at the top of the map, above its sheet. */
+const TOP_RATIOS_BY_ANCHOR_Y = { 0: 0.015, 0.5: 0.055, 1: 0.1 };
 
 interface Props {
   map: MapService;
@@ -52,11 +52,10 @@ export function MapCanvas({
   );
 
   function selectItem(item: MapItem): void {
+    const topRatio = TOP_RATIOS_BY_ANCHOR_Y[getMarkerStyle(item, 1).anchorY];
     setSameSpotItems(null);
     onSelect(item);
-    viewport.showBounds(
-      panBounds(viewport.visibleBounds, item, SELECTED_MARKER_TOP_RATIO)
-    );
+    viewport.showBounds(panBounds(viewport.visibleBounds, item, topRatio));
   }
 
   const openCluster = useLatestCallback((firstItem: MapItem): void => {
@@ -81,7 +80,6 @@ export function MapCanvas({
     <View className="absolute inset-0 overflow-hidden rounded-t-3xl bg-surface-muted">
       <map.View
         targetBounds={viewport.targetBounds}
-        topInset={LAYER_CHIPS_HEIGHT}
         bottomInset={tabBarInset - IDENTIFY_BUTTON_OVERHANG}
         // The location dot keeps GPS on, and a tab stays mounted.
         userPosition={isFocused ? location.userPosition : null}

@@ -24,7 +24,7 @@ export function UnpostedBanner({
       tone="warning"
       icon="cloud-upload-outline"
       title="Waiting to post"
-      message="Only you can see it for now. We'll keep trying."
+      message="Only you can see it until it's sent."
     />
   );
 }

@@ -6,8 +6,7 @@ import type { Position } from '@/lib/domain/position';
 export interface MapViewProps extends PropsWithChildren {
   /** The map fits these bounds when it mounts, and each time they are a new object. */
   targetBounds: Bounds;
-  /** The heights that other views cover. All bounds exclude them. */
-  topInset?: number;
+  /** The height that the tab bar covers. The bounds and the map's logo stay above it. */
   bottomInset?: number;
   /** The last location fix. Null hides the location dot. */
   userPosition?: Position | null;

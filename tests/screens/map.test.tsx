@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { CONTIGUOUS_US_BOUNDS } from '@/lib/domain/map/bounds';
 import { createCatchInput } from '@/tests/helpers/factories/catch';
@@ -100,6 +101,17 @@ describe('My Catches', () => {
     await tapMap({ lat: 45, lon: -111 });
 
     expect(screen.queryByTestId('map-sheet')).toBeNull();
+  });
+
+  test('a back button press closes the sheet on Android', async () => {
+    await renderOfflineMap();
+    await openSheet(CATCH_MARKER);
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.queryByTestId('map-sheet') === null).toBe(
+      Platform.OS === 'android'
+    );
   });
 
   test('a cluster zooms in to its catches', async () => {

@@ -20,7 +20,7 @@ export function MarkerPill({
   const tail = (
     <View
       className={clsx(
-        'h-3 w-1 rounded-full',
+        'z-10 -my-0.5 h-3 w-1',
         isSelected ? 'bg-highlight' : fillClass
       )}
     />

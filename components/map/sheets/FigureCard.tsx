@@ -23,7 +23,7 @@ export function FigureCard({
 }: Props): ReactElement {
   const { uri } = usePhotoUri(photoRemoteKey);
   return (
-    <View className="min-h-36 flex-row overflow-hidden rounded-card">
+    <View className="min-h-32 flex-row overflow-hidden rounded-card">
       <Gradient name="illustration" />
       <View className="max-w-[76%] justify-center py-3 pl-4 pr-2">
         <Text variant="display" color="illustration-foreground">

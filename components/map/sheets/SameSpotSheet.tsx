@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { formatItemCount } from '@/lib/domain/map/describeMarker';
-import type { MapItem } from '@/lib/domain/map/mapItem';
+import { getItemKey, type MapItem } from '@/lib/domain/map/mapItem';
 
+import { MapItemCard } from '../list/MapItemCard';
 import { MapItemList } from '../list/MapItemList';
+
+/** A longer list is virtualized, which needs a full-height sheet. */
+const MAX_SHORT_LIST_LENGTH = 6;
 
 interface Props {
   items: MapItem[];
@@ -18,13 +22,24 @@ export function SameSpotSheet({
   onSelect,
   onClose,
 }: Props): ReactElement {
+  const isShortList = items.length <= MAX_SHORT_LIST_LENGTH;
   return (
     <Sheet
       title={`${formatItemCount(items[0].kind, items.length)} at this spot`}
-      isScrollable={false}
+      isScrollable={isShortList}
       onClose={onClose}
     >
-      <MapItemList items={items} onSelect={onSelect} />
+      {isShortList ? (
+        items.map((item) => (
+          <MapItemCard
+            key={getItemKey(item)}
+            item={item}
+            onPress={() => onSelect(item)}
+          />
+        ))
+      ) : (
+        <MapItemList items={items} onSelect={onSelect} />
+      )}
     </Sheet>
   );
 }

@@ -34,7 +34,7 @@ export const BaseMap = memo(function BaseMap({
       aria-hidden
       width="100%"
       height="100%"
-      style={{ position: 'absolute', background: colors.water }}
+      style={{ position: 'absolute', background: colors.park }}
     >
       <path
         d={geoPath(projection)(STATES) ?? ''}

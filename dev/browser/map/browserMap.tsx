@@ -20,16 +20,15 @@ const LOCATION_DOT_STYLE: CSSProperties = {
 };
 
 function BrowserMapView({ children, ...props }: MapViewProps): ReactElement {
-  const { topInset = 0, bottomInset = 0, userPosition } = props;
+  const { bottomInset = 0, userPosition } = props;
   const [size, setSize] = useState<LayoutRectangle>();
   const frame = useMemo(
     () =>
       size && {
         width: size.width,
-        top: topInset,
-        bottom: size.height - bottomInset,
+        height: size.height - bottomInset,
       },
-    [bottomInset, size, topInset]
+    [bottomInset, size]
   );
 
   return (

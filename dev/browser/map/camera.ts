@@ -14,15 +14,14 @@ export interface Camera {
 /** The uncovered part of the map, in pixels. */
 export interface Frame {
   width: number;
-  top: number;
-  bottom: number;
+  height: number;
 }
 
 const MIN_SCALE = 200;
 const MAX_SCALE = 4e7;
 
-function getFrameCenter({ width, top, bottom }: Frame): Point {
-  return [width / 2, (top + bottom) / 2];
+function getFrameCenter({ width, height }: Frame): Point {
+  return [width / 2, height / 2];
 }
 
 export function createProjection(
@@ -47,19 +46,13 @@ export function fitCamera(
   { south, west, north, east }: Bounds,
   frame: Frame
 ): Camera {
-  const projection = geoMercator().fitExtent(
-    [
-      [0, frame.top],
-      [frame.width, frame.bottom],
+  const projection = geoMercator().fitSize([frame.width, frame.height], {
+    type: 'MultiPoint',
+    coordinates: [
+      [west, south],
+      [east, north],
     ],
-    {
-      type: 'MultiPoint',
-      coordinates: [
-        [west, south],
-        [east, north],
-      ],
-    }
-  );
+  });
   return {
     center: getPositionAt(projection, getFrameCenter(frame)),
     scale: projection.scale(),
@@ -88,9 +81,9 @@ export function getVisibleBounds(camera: Camera, frame: Frame): Bounds {
   const projection = createProjection(camera, frame);
   const longitudeSpan = ((frame.width / camera.scale) * 180) / Math.PI;
   return {
-    south: getPositionAt(projection, [0, frame.bottom]).lat,
+    south: getPositionAt(projection, [0, frame.height]).lat,
     west: camera.center.lon - longitudeSpan / 2,
-    north: getPositionAt(projection, [0, frame.top]).lat,
+    north: getPositionAt(projection, [0, 0]).lat,
     east: camera.center.lon + longitudeSpan / 2,
   };
 }

@@ -10,6 +10,12 @@ export const CONTIGUOUS_US_BOUNDS: Bounds = {
 };
 
 const LOCAL_RADIUS_KM = 45;
+/** The limit of the Web Mercator projection. */
+const MAX_LATITUDE = 85;
+
+function clampLatitude(lat: number): number {
+  return Math.min(Math.max(lat, -MAX_LATITUDE), MAX_LATITUDE);
+}
 
 export function getLocalBounds(position: Position): Bounds {
   return getBoundsAround(position, LOCAL_RADIUS_KM);
@@ -61,9 +67,9 @@ export function padBounds(
   const latitudePadding = (north - south) * ratio;
   const longitudePadding = (east - west) * ratio;
   return {
-    south: Math.max(south - latitudePadding, -90),
+    south: clampLatitude(south - latitudePadding),
     west: west - longitudePadding,
-    north: Math.min(north + latitudePadding, 90),
+    north: clampLatitude(north + latitudePadding),
     east: east + longitudePadding,
   };
 }
@@ -86,9 +92,9 @@ export function panBounds(
   topRatio: number
 ): Bounds {
   return {
-    south: lat - (north - south) * (1 - topRatio),
+    south: clampLatitude(lat - (north - south) * (1 - topRatio)),
     west: lon - (east - west) / 2,
-    north: lat + (north - south) * topRatio,
+    north: clampLatitude(lat + (north - south) * topRatio),
     east: lon + (east - west) / 2,
   };
 }

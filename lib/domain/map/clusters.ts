@@ -6,7 +6,7 @@ export const MAX_MARKER_COUNT = 150;
 
 /** The number of markers that fit across and down a phone's map without overlap. */
 const COLUMN_COUNT = 5;
-const ROW_COUNT = 10;
+const ROW_COUNT = 14;
 /** Keeps the markers that are partly visible, or under the controls. */
 const VIEWPORT_PADDING_RATIO = 0.15;
 /** Items that are nearer to each other than this are in one spot, which no zoom level separates. */

@@ -19,7 +19,6 @@ const MOVE_DURATION_MS = 350;
 
 export function GoogleMapView({
   targetBounds,
-  topInset = 0,
   bottomInset = 0,
   userPosition = null,
   onBoundsChange,
@@ -31,7 +30,7 @@ export function GoogleMapView({
   const [isReady, setIsReady] = useState(false);
   const theme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const durationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
-  const padding = { top: topInset, bottom: bottomInset, left: 0, right: 0 };
+  const padding = { top: 0, bottom: bottomInset, left: 0, right: 0 };
 
   useEffect(() => {
     if (isReady)
