@@ -5,6 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import { AppRoot } from '@/components/root/AppRoot';
 import { BackgroundTasks } from '@/components/root/BackgroundTasks';
@@ -19,6 +20,9 @@ interface Options extends Scenario {
 }
 
 async function launchApp(services, path) {
+  // On Android, Expo Router restores the last navigation state of the same context.
+  jest.requireMock('@/components/root/routeContext').routeContext =
+    getMockContext('app');
   await renderAsync(<AppRoot services={services} initialPath={path} />);
   await waitFor(() => screen.UNSAFE_getByType(BackgroundTasks));
 }

@@ -16,3 +16,15 @@ test('unknown link', async ({ page }) => {
   await openApp(page, '/unknown');
   await captureScreen(page, 'not-found');
 });
+
+test('render error', async ({ page }) => {
+  // React reports the caught error on the console.
+  page.removeAllListeners('console');
+  await openApp(page, '/', { isOnline: false });
+  await page.evaluate(
+    () => (window.preview.services.camera.Preview = undefined)
+  );
+  await page.getByRole('button', { name: 'Identify', exact: true }).click();
+  await page.getByText('We hit a snag').waitFor();
+  await captureScreen(page, 'render-error');
+});

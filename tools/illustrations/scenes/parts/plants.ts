@@ -2,7 +2,7 @@ import { interpolatePoint, type Point } from '../../shared/geometry';
 import { createRandom } from '../../shared/random';
 import { createPolylinePath, createSeries, drawSeries, fillPath } from '../svg';
 
-export function drawPine([x, y]: Point, height: number, color: string): string {
+function drawPine([x, y]: Point, height: number, color: string): string {
   const random = createRandom(`${x},${y}`);
   const tierCount = Math.round(5 + height / 32);
   const createSide = (direction: number): Point[] => [
