@@ -4,7 +4,9 @@ import sharp from 'sharp';
 import { z } from 'zod';
 
 import featureMarkers from '@/assets/illustrations/insects/feature-markers.json';
+import { bundledCatalog } from '@/lib/catalog/bundledCatalog';
 import { ALL_SPECIMENS, getSpecimenKey } from '@/lib/domain/specimen';
+import { HATCH_DRAWINGS } from '@/tools/illustrations/insects/drawings/hatches';
 
 const ASSET_DIRECTORY = path.resolve(
   __dirname,
@@ -48,5 +50,17 @@ describe.each(ALL_SPECIMENS.map(getSpecimenKey))('%s', (key) => {
     expect(
       markersSchema.safeParse(markersByKey.get(key)).error
     ).toBeUndefined();
+  });
+});
+
+describe.each(Object.keys(HATCH_DRAWINGS))('hatch drawing %s', (hatchId) => {
+  it('names a hatch of the catalog', () => {
+    expect(bundledCatalog.hatches.map(({ id }) => id)).toContain(hatchId);
+  });
+
+  it('has a 320 by 240 thumbnail', async () => {
+    expect(await readMetadata(`hatch-${hatchId}-thumbnail.webp`)).toMatchObject(
+      { width: 320, height: 240 }
+    );
   });
 });

@@ -5,6 +5,7 @@ import { ALL_SPECIMENS, getSpecimenKey } from '@/lib/domain/specimen';
 
 import { ASSETS_DIRECTORY, writeAssetIndex, writeWebp } from '../shared/output';
 import { DRAWINGS } from './drawings';
+import { HATCH_DRAWINGS } from './drawings/hatches';
 import { FRAME_WIDTH, frameDrawing } from './frame';
 
 const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'illustrations/insects');
@@ -16,6 +17,23 @@ function getIllustrationName(key: string): string {
 
 function getThumbnailName(key: string): string {
   return `${key}-thumbnail.webp`;
+}
+
+/** Returns the file name of each thumbnail, by hatch ID. */
+async function renderHatchThumbnails(): Promise<Record<string, string>> {
+  const entries = await Promise.all(
+    Object.entries(HATCH_DRAWINGS).map(async ([hatchId, drawing]) => {
+      const { svg } = await frameDrawing(drawing);
+      const fileName = getThumbnailName(`hatch-${hatchId}`);
+      await writeWebp(
+        svg,
+        THUMBNAIL_WIDTH,
+        path.join(OUTPUT_DIRECTORY, fileName)
+      );
+      return [hatchId, fileName];
+    })
+  );
+  return Object.fromEntries(entries);
 }
 
 async function renderInsects(): Promise<void> {
@@ -47,6 +65,7 @@ async function renderInsects(): Promise<void> {
     INSECT_THUMBNAILS: Object.fromEntries(
       keys.map((key) => [key, getThumbnailName(key)])
     ),
+    HATCH_THUMBNAILS: await renderHatchThumbnails(),
   });
 }
 

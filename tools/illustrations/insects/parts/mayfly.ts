@@ -1,3 +1,4 @@
+import { applyTint } from '../variant';
 import { drawFilament } from './limbs';
 import { parsePoints } from './outline';
 import { drawLine, drawPatch } from './paint';
@@ -13,23 +14,34 @@ export const DUN_WING_STYLE: WingStyle = {
 };
 
 /** Draws the thorax and head of a dun from the side, around (130, 0). */
-export function drawDunForebody(): string {
+export function drawDunForebody(bodyTint?: string): string {
   return [
     drawFilament('248,-10,2 266,-22,1.2 284,-26,0.5', { color: '#5B4E2C' }),
-    drawPlate(parsePoints('170,-32 204,-28 220,-6 208,22 174,32'), '#7F7B3E'),
+    drawPlate(
+      parsePoints('170,-32 204,-28 220,-6 208,22 174,32'),
+      applyTint('#7F7B3E', bodyTint)
+    ),
     drawPlate(
       parsePoints(
         '44,-10 62,-30 82,-34 110,-50 150,-56 180,-36 190,2 172,32 146,38 122,52 98,46 70,50 46,36'
       ),
-      '#918D48',
+      applyTint('#918D48', bodyTint),
       {
         markings: [
           drawPatch(
             '50,-22 100,-54 160,-62 188,-26 150,-22 104,-18',
-            '#4D4426'
+            applyTint('#4D4426', bodyTint, 0.5)
           ),
-          drawPatch('112,0 136,-8 142,20 122,30', '#D6CC8A', 0.6),
-          drawPatch('72,8 90,0 96,26 80,32', '#D6CC8A', 0.5),
+          drawPatch(
+            '112,0 136,-8 142,20 122,30',
+            applyTint('#D6CC8A', bodyTint, 0.5),
+            0.6
+          ),
+          drawPatch(
+            '72,8 90,0 96,26 80,32',
+            applyTint('#D6CC8A', bodyTint, 0.5),
+            0.5
+          ),
           drawLine('54,-10 100,-14 148,-18 184,-14', '#332D16', 1.6),
           drawLine('148,-18 152,12 138,50', '#332D16', 1.5),
           drawLine('100,-14 106,16 96,50', '#332D16', 1.5),
@@ -39,7 +51,7 @@ export function drawDunForebody(): string {
     ),
     drawPlate(
       parsePoints('204,-14 224,-28 248,-18 258,6 244,22 214,18'),
-      '#8D8647'
+      applyTint('#8D8647', bodyTint)
     ),
     drawEye([228, -14], 18, 17, '#8A3E1E'),
     drawEye([250, -8], 3.5, 4),
