@@ -29,7 +29,8 @@ interface RegionState {
   /** Null until this launch has a fix. */
   position: Position | null;
   isOutsideRegions: boolean;
-  chooseRegion: (region: Region) => void;
+  /** Null returns to the region of the latest fix. */
+  chooseRegion: (region: Region | null) => void;
 }
 
 async function locateRegion(
@@ -84,10 +85,10 @@ export function useRegion(): RegionState {
 
 export type LocateOutcome = 'located' | 'outside' | 'denied' | 'unavailable';
 
-/** Prompts for permission if needed. A fix inside a region clears the chosen region. */
+/** Refreshes the located region, prompting for permission if needed. */
 export function useLocateRegion(): UseMutationResult<
   LocateOutcome,
-  unknown,
+  Error,
   void
 > {
   const services = useServices();
@@ -99,10 +100,7 @@ export function useLocateRegion(): UseMutationResult<
       const result = await locateRegion(services, store);
       queryClient.setQueryData(LOCATION_QUERY_KEY, result);
       if (result.fix === null) return result.status;
-      if (store.getState().isOutsideRegions) return 'outside';
-      await store.saveState({ chosenRegion: null });
-      return 'located';
+      return store.getState().isOutsideRegions ? 'outside' : 'located';
     },
-    onError: showSaveError,
   });
 }

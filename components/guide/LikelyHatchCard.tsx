@@ -10,7 +10,7 @@ import { formatHookSizeRange } from '@/lib/domain/catalog/hookSize';
 import type { NamedHatch } from '@/lib/domain/catalog/namedHatch';
 
 import { matchHatch } from './matchHatch';
-import { SpecimenThumbnail } from './SpecimenThumbnail';
+import { HatchThumbnail } from './HatchThumbnail';
 
 interface Props {
   hatch: NamedHatch;
@@ -37,7 +37,7 @@ export function LikelyHatchCard({
       className="flex-row items-center gap-3 p-2"
       style={{ width }}
     >
-      <SpecimenThumbnail specimen={hatch.specimen} className="h-[72px] w-20" />
+      <HatchThumbnail hatch={hatch} className="h-[72px] w-20" />
       <View className="flex-1 gap-0.5">
         <Text variant="label">{hatch.name}</Text>
         <Text variant="caption" color="muted-foreground">

@@ -8,7 +8,7 @@ import { formatHookSizeRange } from '@/lib/domain/catalog/hookSize';
 import type { HatchSeason } from '@/lib/domain/hatches/hatchChart';
 import { formatSeason } from '@/lib/domain/hatches/season';
 
-import { SpecimenThumbnail } from '../SpecimenThumbnail';
+import { HatchThumbnail } from '../HatchThumbnail';
 import { getMonthSpanStyle } from './getMonthSpanStyle';
 import { SeasonBar } from './SeasonBar';
 
@@ -32,7 +32,7 @@ export function HatchChartRow({
       onPress={onPress}
       className="flex-row items-center gap-2"
     >
-      <SpecimenThumbnail specimen={hatch.specimen} className="h-11 w-14" />
+      <HatchThumbnail hatch={hatch} className="h-11 w-14" />
       <View className="flex-1 gap-1 pb-2.5 pt-2">
         <View
           className="bg-primary-surface"

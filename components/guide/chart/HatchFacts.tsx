@@ -38,7 +38,7 @@ export function HatchFacts({ hatch }: { hatch: NamedHatch }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-2">
       {facts.map(({ label, value }) => (
-        <Card key={label} accessible className="min-w-[46%] grow px-3 py-2.5">
+        <Card key={label} accessible className="grow basis-2/5 px-3 py-2.5">
           <Text variant="caption" color="muted-foreground">
             {label}
           </Text>

@@ -15,7 +15,7 @@ import { countStockedFlies } from '@/lib/domain/hatches/stockedFlies';
 
 import { matchHatch } from '../matchHatch';
 import { openInsectPage } from '../openInsectPage';
-import { SpecimenThumbnail } from '../SpecimenThumbnail';
+import { HatchThumbnail } from '../HatchThumbnail';
 import { HatchFacts } from './HatchFacts';
 import { MonthHeader } from './MonthHeader';
 import { SeasonBar } from './SeasonBar';
@@ -52,10 +52,7 @@ export function HatchSheet({
       footer={<Button label="Match this hatch" onPress={handleMatch} />}
     >
       <View className="flex-row items-center gap-3">
-        <SpecimenThumbnail
-          specimen={hatch.specimen}
-          className="h-[84px] w-28"
-        />
+        <HatchThumbnail hatch={hatch} className="h-[84px] w-28" />
         <View className="flex-1 gap-1">
           <Text variant="subheading">{specimenName}</Text>
           <Text variant="detail" color="muted-foreground">

@@ -27,9 +27,7 @@ export function MonthSheet({ value, onSelect, onClose }: Props): ReactElement {
         {[null, ...MONTHS].map((month) => (
           <View
             key={formatMonthFilter(month)}
-            className={
-              month === null ? 'w-full items-start' : 'min-w-[40%] grow'
-            }
+            className={month === null ? 'w-full items-start' : 'grow basis-2/5'}
           >
             <Chip
               label={formatMonthFilter(month)}

@@ -13,7 +13,7 @@ export function KeyProgress({
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
       <Text variant="caption" color="muted-foreground">
-        Question {questionNumber} of {MAX_QUESTION_COUNT} at most
+        Question {questionNumber}
       </Text>
       <View className="min-w-32 grow flex-row gap-1">
         {Array.from({ length: MAX_QUESTION_COUNT }, (_, index) => (

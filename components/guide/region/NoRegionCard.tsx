@@ -10,8 +10,8 @@ const UNKNOWN_REGION_TEXT = {
   subtitle: 'Pick a region to see its likely hatches.',
 };
 const OUTSIDE_REGIONS_TEXT = {
-  title: 'No hatch calendar where you are',
-  subtitle: 'It covers five North American regions. Pick one to look around.',
+  title: 'No hatch calendar here',
+  subtitle: 'You are outside its five regions. Pick one to browse.',
 };
 
 export function NoRegionCard({

@@ -26,10 +26,13 @@ export function RegionMap({ region }: { region: Region }): ReactElement {
   const boxes = REGION_BOUNDS.filter((bounds) => bounds.region === region);
 
   return (
-    <View aria-hidden className="rounded-xl bg-illustration-background p-1.5">
+    <View
+      aria-hidden
+      className="rounded-xl bg-illustration-background px-1 py-2"
+    >
       <Svg
-        width={84}
-        height={50}
+        width={72}
+        height={44}
         viewBox="-126 -50 60 26"
         preserveAspectRatio="none"
       >

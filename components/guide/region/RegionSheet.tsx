@@ -18,8 +18,11 @@ export function RegionSheet({
 
   function handleLocate(): void {
     mutate(undefined, {
+      // Not called after unmount, so a late fix cannot replace a region picked meanwhile.
       onSuccess(newOutcome) {
-        if (newOutcome === 'located') onClose();
+        if (newOutcome !== 'located') return;
+        chooseRegion(null);
+        onClose();
       },
     });
   }

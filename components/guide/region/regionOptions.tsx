@@ -8,7 +8,7 @@ import {
 import { RegionMap } from './RegionMap';
 
 const REGION_DESCRIPTIONS: Record<Region, string> = {
-  northeast: 'Maine to the Mid-Atlantic',
+  northeast: 'Maine to Maryland',
   southeast: 'Virginia to north Georgia',
   midwest: 'Michigan to Minnesota',
   rockies: 'Alberta to New Mexico',

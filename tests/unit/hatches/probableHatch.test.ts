@@ -55,3 +55,50 @@ describe('findProbableHatch', () => {
     expect(findHatch(4, { hookSize: 6 })).toBeNull();
   });
 });
+
+describe('findProbableHatch with chosenHatchId', () => {
+  const observation = {
+    specimen: { insectId: 'mayfly', stage: 'dun' },
+    hookSize: 10,
+    color: 'tan',
+  };
+  const conditions = {
+    region: 'northeast',
+    month: 5,
+    hour: 13,
+    waterTempC: null,
+  };
+
+  it('prefers the chosen hatch to a likelier one that also fits', () => {
+    const { hatch } = findProbableHatch(
+      bundledCatalog,
+      observation,
+      conditions,
+      'brown-drake'
+    );
+
+    expect(hatch.id).toBe('brown-drake');
+  });
+
+  it('returns the chosen hatch when conditions are unknown', () => {
+    const { hatch } = findProbableHatch(
+      bundledCatalog,
+      observation,
+      null,
+      'brown-drake'
+    );
+
+    expect(hatch.id).toBe('brown-drake');
+  });
+
+  it('skips a chosen hatch that does not fit the observation', () => {
+    const { hatch } = findProbableHatch(
+      bundledCatalog,
+      observation,
+      conditions,
+      'trico'
+    );
+
+    expect(hatch.id).toBe('march-brown');
+  });
+});
