@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
-import { getOwnerKey } from '@/lib/storage/storageKeys';
+import { getDraftKey } from '@/lib/storage/storageKeys';
 import type { RecordStore } from '@/lib/store/recordStoreTypes';
 
 import { getCatchDraftName } from './catchDraft';
@@ -13,6 +13,6 @@ export async function deleteCatch(
   const { partition, deleteRecord } = records.getState();
   await deleteRecord('catches', catchId);
   await storage.removeItem(
-    getOwnerKey(partition.ownerId, 'drafts', getCatchDraftName(catchId))
+    getDraftKey(partition.ownerId, getCatchDraftName(catchId))
   );
 }
