@@ -10,7 +10,7 @@ import type { Account, DisplayUnits } from '../user';
 
 export const GUIDE_REPORTS_COLLECTION = 'guideReports';
 export const REPORT_LIFETIME_MS = 72 * millisecondsInHour;
-export const MAX_REPORT_NOTE_LENGTH = 500;
+const MAX_REPORT_NOTE_LENGTH = 500;
 
 /** 0.01° of latitude is 1.1 km. */
 const ROUNDED_FRACTION_DIGITS = 2;
