@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { useStores } from '@/hooks/useAppContext';
 import { useRecordActions, useRecords } from '@/hooks/useRecords';
 import { movePin, type Pin } from '@/lib/domain/journal/pin';
+import { updateHatch } from '@/lib/hatches/updateHatch';
 import type { LocatedCollection } from '@/lib/location/attachLocationFix';
 import type { PinPrompt } from '@/lib/location/pinPrompt';
 import { getSaveErrorMessage } from '@/lib/storage/saveErrorMessage';
@@ -28,10 +30,15 @@ export function RecordPinPicker({
   onClose,
 }: Props): ReactElement {
   const waters = useRecords('waterBodies');
+  const { records } = useStores();
   const { saveRecord } = useRecordActions();
   const saving = useMutation({
-    mutationFn: (pin: Pin) =>
-      saveRecord(collection, { ...record, ...movePin(record, pin, waters) }),
+    mutationFn(pin: Pin) {
+      const location = movePin(record, pin, waters);
+      return 'identificationId' in record
+        ? updateHatch(records, record, { location })
+        : saveRecord(collection, { ...record, ...location });
+    },
     onSuccess: onClose,
   });
 
