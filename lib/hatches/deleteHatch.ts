@@ -1,7 +1,7 @@
 import { listHatchMatches } from '@/lib/domain/journal/hatchMatches';
 import type { Hatch } from '@/lib/domain/records/hatch';
 import type { KeyValueStorage } from '@/lib/services/keyValueStorage';
-import { getOwnerKey } from '@/lib/storage/storageKeys';
+import { getDraftKey } from '@/lib/storage/storageKeys';
 import type { RecordStore } from '@/lib/store/recordStoreTypes';
 
 import { getHatchDraftName } from './hatchDraft';
@@ -21,6 +21,6 @@ export async function deleteHatch(
     ...matches.map(({ id }) => ({ collection: 'matches' as const, id })),
   ]);
   await storage.removeItem(
-    getOwnerKey(partition.ownerId, 'drafts', getHatchDraftName(hatch.id))
+    getDraftKey(partition.ownerId, getHatchDraftName(hatch.id))
   );
 }
