@@ -6,7 +6,12 @@ import type { SyncContext } from './syncContext';
 
 /** Pulls first, which resolves most conflicts before they can reject a batch. */
 export async function syncRecords(context: SyncContext): Promise<void> {
-  await pullRecords(context, COLLECTION_NAMES);
+  // Merging a deleted identification depends on whether its hatch was deleted.
+  await pullRecords(context, ['hatches']);
+  await pullRecords(
+    context,
+    COLLECTION_NAMES.filter((name) => name !== 'hatches')
+  );
 
   const entries = context.partition.pendingQueue
     .listItems()
