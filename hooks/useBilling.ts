@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getErrorCode } from '@/lib/api/subscriptions';
+import { getErrorCode } from '@/lib/api/client';
 import { isPaidStatus } from '@/lib/domain/subscription/entitlement';
 import type { SubscriptionStatus } from '@/lib/domain/subscription/status';
 import type { Offer, PurchaseResult } from '@/lib/services/billing';

@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useConnection';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { useRedeemKit } from '@/hooks/useKitCode';
-import { useAccount, useIsSessionRevoked } from '@/hooks/useSession';
-import { getErrorCode } from '@/lib/api/subscriptions';
+import { useHasValidSession } from '@/hooks/useSession';
+import { getErrorCode } from '@/lib/api/client';
 import { kitCodeSchema } from '@/lib/domain/subscription/kitCode';
 
 const formSchema = z.object({ code: kitCodeSchema });
@@ -40,8 +40,7 @@ interface Props {
 
 export function KitCodeForm({ onRedeemed }: Props): ReactElement {
   const isOnline = useIsOnline();
-  const isSessionRevoked = useIsSessionRevoked();
-  const isSignedIn = useAccount() !== null && !isSessionRevoked;
+  const isSignedIn = useHasValidSession();
   const redemption = useRedeemKit();
   const form = useForm({
     resolver: zodResolver(formSchema),

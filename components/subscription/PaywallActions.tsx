@@ -12,7 +12,7 @@ import {
   type BillingAction,
 } from '@/hooks/useBilling';
 import { useIsOnline } from '@/hooks/useConnection';
-import { useAccount, useIsSessionRevoked } from '@/hooks/useSession';
+import { useHasValidSession } from '@/hooks/useSession';
 import { navigateBack } from '@/lib/navigation';
 
 import { PAYWALL_NOTICES, type PaywallNotice } from './paywallNotices';
@@ -25,8 +25,7 @@ const KIT_CODE_ACTION = {
 /** The price, the result of the last attempt, and the ways to unlock. */
 export function PaywallActions(): ReactElement {
   const isOnline = useIsOnline();
-  const isSessionRevoked = useIsSessionRevoked();
-  const isSignedIn = useAccount() !== null && !isSessionRevoked;
+  const isSignedIn = useHasValidSession();
   const offer = useOffer();
   const billing = useBillingAction();
   const runningAction = billing.isPending ? billing.variables : null;

@@ -1,4 +1,3 @@
-import { FirebaseError } from 'firebase/app';
 import type { Functions } from 'firebase/functions';
 
 import {
@@ -40,9 +39,4 @@ export function createSubscriptionsApi(
     redeemKit: (code, requestId) =>
       callEndpoint('redeemKit', { code, requestId }),
   };
-}
-
-/** Returns a code such as `functions/not-found`, or null when `error` is not from Firebase. */
-export function getErrorCode(error: unknown): string | null {
-  return error instanceof FirebaseError ? error.code : null;
 }

@@ -2,6 +2,7 @@ import { downloadAsset } from '@/lib/api/assets';
 import { fetchModelManifest } from '@/lib/api/model';
 import type { ModelManifest } from '@/lib/classifier/manifest';
 import { createModelRunner } from '@/lib/classifier/modelRunner';
+import { CHANNEL_COUNT } from '@/lib/classifier/pixels';
 import type { Services } from '@/lib/services/services';
 import { deleteOtherFiles } from '@/lib/storage/deleteOtherFiles';
 
@@ -12,8 +13,6 @@ import {
   loadModelState,
   MODELS_DIRECTORY,
 } from './installedModel';
-
-const CHANNEL_COUNT = 3;
 
 async function canRunModel(
   services: Services,
