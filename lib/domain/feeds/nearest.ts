@@ -9,9 +9,10 @@ export function listByDistance<Item extends Position>(
   maxDistanceKm = Infinity
 ): WithDistance<Item>[] {
   return items
-    .map((item) => ({ ...item, distanceKm: getDistanceKm(origin, item) }))
+    .map((item) => ({ item, distanceKm: getDistanceKm(origin, item) }))
     .filter(({ distanceKm }) => distanceKm <= maxDistanceKm)
-    .sort((left, right) => left.distanceKm - right.distanceKm);
+    .sort((left, right) => left.distanceKm - right.distanceKm)
+    .map(({ item, distanceKm }) => ({ ...item, distanceKm }));
 }
 
 /** Returns the item nearest to `instant` within `maxOffsetMs`. The lower index wins a tie. */
