@@ -12,7 +12,7 @@ import {
 import { createSlotInput } from '@/lib/domain/flyBox/slotChanges';
 import { findSlot } from '@/lib/domain/flyBox/slotLookup';
 import type { Fly } from '@/lib/domain/records/flyBox';
-import { getOwnerKey } from '@/lib/storage/storageKeys';
+import { getDraftKey } from '@/lib/storage/storageKeys';
 import { showSaveError, showToast } from '@/lib/toast';
 
 import { useServices } from './useAppContext';
@@ -91,8 +91,6 @@ export function useDeleteFly(): (flyId: string) => Promise<void> {
 
   return async (flyId) => {
     await deleteRecord('flies', flyId);
-    await storage.removeItem(
-      getOwnerKey(ownerId, 'drafts', getDraftName(flyId))
-    );
+    await storage.removeItem(getDraftKey(ownerId, getDraftName(flyId)));
   };
 }

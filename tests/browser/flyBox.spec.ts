@@ -27,3 +27,16 @@ test('"Find in box" scrolls to the last column of the widest box', async ({
     ratio: 0.99,
   });
 });
+
+test('a box that fits the screen shows its first row when its last is highlighted', async ({
+  page,
+}) => {
+  await openApp(page, '/find-fly?slotId=custom-box_F_1', {
+    isOnline: false,
+    records: [createBoxInput({ rowCount: 6 })],
+  });
+
+  await page.getByLabel(/^Row F, slot 2,/).click();
+
+  await expect(page.getByLabel(/^Row A, slot 1,/)).toBeInViewport();
+});

@@ -1,12 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -28,6 +21,7 @@ import {
 } from './gridLayout';
 import { GridRow } from './GridRow';
 import { SlotButton } from './SlotButton';
+import { useScrollToSlot } from './useScrollToSlot';
 
 interface Props {
   box: FlyBox;
@@ -63,37 +57,14 @@ export function BoxGrid({
   const columnWidth = getColumnWidth(boxWidth, columnCount);
   const handlePressSlot = useLatestCallback(onPressSlot);
 
-  const listRef = useRef<FlashListRef<Slot[]>>(null);
-  const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const { scrollViewProps, listProps } = useScrollToSlot(
+    box.slots.find(({ id }) => id === scrollSlotId),
+    columnWidth
+  );
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(({ contentOffset }) =>
     scrollX.set(contentOffset.x)
   );
-  const [isListLoaded, setIsListLoaded] = useState(false);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const targetIndex = box.slots.findIndex(({ id }) => id === scrollSlotId);
-
-  useEffect(() => {
-    if (targetIndex === -1 || !isListLoaded) return;
-    const centerX =
-      ROW_LABEL_WIDTH + ((targetIndex % columnCount) + 0.5) * columnWidth;
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, centerX - boxWidth / 2),
-      animated: false,
-    });
-    void listRef.current?.scrollToIndex({
-      index: Math.floor(targetIndex / columnCount),
-      viewPosition: 0.5,
-      animated: false,
-    });
-  }, [
-    boxWidth,
-    columnCount,
-    columnWidth,
-    isListLoaded,
-    targetIndex,
-    viewportHeight,
-  ]);
 
   function renderRow({ item: slots }: { item: Slot[] }): ReactElement {
     return (
@@ -101,7 +72,7 @@ export function BoxGrid({
         {slots.map((slot) => (
           <SlotButton
             key={slot.col}
-            slot={slot}
+            {...slot}
             width={columnWidth}
             isSelected={slot.id === selectedSlotId}
             isDimmed={isDimmed}
@@ -117,15 +88,12 @@ export function BoxGrid({
     <View className="shrink overflow-hidden rounded-3xl bg-navy pb-2">
       {header}
       <Animated.ScrollView
-        ref={scrollViewRef}
+        {...scrollViewProps}
         horizontal
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={handleScroll}
-        onLayout={({ nativeEvent }) =>
-          setViewportHeight(nativeEvent.layout.height)
-        }
         style={{
           flexGrow: 0,
           height: COLUMN_LABEL_HEIGHT + rows.length * ROW_HEIGHT + GRID_PADDING,
@@ -151,11 +119,11 @@ export function BoxGrid({
             ))}
           </GridRow>
           <FlashList
-            ref={listRef}
+            {...listProps}
             data={rows}
             keyExtractor={([{ row }]) => row}
             renderItem={renderRow}
-            onLoad={() => setIsListLoaded(true)}
+            drawDistance={2 * ROW_HEIGHT}
             nestedScrollEnabled
             persistentScrollbar
             indicatorStyle="white"

@@ -20,8 +20,8 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.78 },
 });
 
-interface Props {
-  slot: Slot;
+/** Any edit creates new `Slot` objects, so `memo` needs their fields as separate props. */
+interface Props extends Slot {
   width: number;
   isSelected: boolean;
   isDimmed: boolean;
@@ -37,12 +37,12 @@ function getSlotLabel({ row, col, fly, count }: Slot): string {
 }
 
 export const SlotButton = memo(function SlotButton({
-  slot,
   width,
   isSelected,
   isDimmed,
   isDisabled,
   onPress,
+  ...slot
 }: Props): ReactElement {
   return (
     <Touchable
