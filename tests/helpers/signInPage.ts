@@ -20,14 +20,14 @@ function submitHtmlForm(html) {
   );
 }
 
-async function followToApp(response) {
+async function followRedirectsToApp(response) {
   if (response.status >= 400)
     throw new Error(`${response.url} returned ${response.status}`);
   const location = response.headers.get('Location');
   if (location === null)
-    return followToApp(await submitHtmlForm(await response.text()));
+    return followRedirectsToApp(await submitHtmlForm(await response.text()));
   if (location.startsWith(APP_REDIRECT_URI)) return location;
-  return followToApp(await fetch(location, { redirect: 'manual' }));
+  return followRedirectsToApp(await fetch(location, { redirect: 'manual' }));
 }
 
 /**
@@ -36,7 +36,7 @@ async function followToApp(response) {
  */
 export async function submitSignInPage(url, fields) {
   const loginPage = await fetch(url);
-  return followToApp(await postForm(loginPage.url, fields));
+  return followRedirectsToApp(await postForm(loginPage.url, fields));
 }
 
 /** Makes the next hosted pages that `services` opens answer with `fields`. */

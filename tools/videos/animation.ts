@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/domain/clamp';
+
 export const FRAME_SIZE = 720;
 export const BACKGROUND_COLOR = '#F6EFE0';
 
@@ -16,7 +18,11 @@ export interface Camera {
 }
 
 /** Rises smoothly from 0 at `start` to 1 at `end`, and is constant outside. */
-export function easeBetween(value: number, start: number, end: number): number {
-  const ratio = Math.min(1, Math.max(0, (value - start) / (end - start)));
+export function getEasedRatio(
+  value: number,
+  start: number,
+  end: number
+): number {
+  const ratio = clamp((value - start) / (end - start), 0, 1);
   return (1 - Math.cos(ratio * Math.PI)) / 2;
 }

@@ -8,13 +8,13 @@ export function createSimulatedNetwork(server) {
   function sendRequest(connection, handleRequest) {
     return new Promise((resolve, reject) => {
       // A terminated process observes no response and no timeout.
-      const settleWith = (callback, value) => () =>
+      const createSettleCallback = (callback, value) => () =>
         connection.isOpen && callback(value);
-      const timeOut = settleWith(reject, new Error('timeout'));
+      const timeOut = createSettleCallback(reject, new Error('timeout'));
       async function deliverRequest() {
         const deliver = await handleRequest().then(
-          (result) => settleWith(resolve, result),
-          (error) => settleWith(reject, error)
+          (result) => createSettleCallback(resolve, result),
+          (error) => createSettleCallback(reject, error)
         );
         messages.push({ deliver, timeOut });
       }

@@ -7,7 +7,7 @@ import {
   SAMPLE_TIME,
 } from '@/tests/helpers/sync/sampleRecords';
 
-function createAfterHours(hourCount, options = {}) {
+function createCatchAfterHours(hourCount, options = {}) {
   const earlierCatches = [
     createCatch({ species: 'Bluegill', caughtAt: SAMPLE_TIME - 2 }),
     createCatch(),
@@ -22,18 +22,18 @@ function createAfterHours(hourCount, options = {}) {
 }
 
 test('takes the species of the latest catch', () => {
-  expect(createAfterHours(100).species).toBe('Brown trout');
+  expect(createCatchAfterHours(100).species).toBe('Brown trout');
 });
 
 test('takes the fly and presentation of a recent catch', () => {
-  expect(createAfterHours(4)).toMatchObject({
+  expect(createCatchAfterHours(4)).toMatchObject({
     flyName: 'Sparkle Dun',
     presentation: 'dry',
   });
 });
 
 test('has no fly after a long interval', () => {
-  expect(createAfterHours(5)).toMatchObject({
+  expect(createCatchAfterHours(5)).toMatchObject({
     flyId: null,
     presentation: null,
   });
@@ -41,7 +41,10 @@ test('has no fly after a long interval', () => {
 
 test('prefers the given fly and presentation', () => {
   expect(
-    createAfterHours(1, { fly: SAMPLE_RECORDS.flies, presentation: 'streamer' })
+    createCatchAfterHours(1, {
+      fly: SAMPLE_RECORDS.flies,
+      presentation: 'streamer',
+    })
   ).toMatchObject({
     flyId: 'fly-1',
     flyName: 'Olive Cripple',
@@ -50,7 +53,7 @@ test('prefers the given fly and presentation', () => {
 });
 
 test('copies no measurement, position or reading', () => {
-  expect(createAfterHours(0)).toMatchObject({
+  expect(createCatchAfterHours(0)).toMatchObject({
     lengthMm: null,
     lat: null,
     waterTempC: null,

@@ -17,7 +17,7 @@ function createReport(ageMinutes, values) {
   };
 }
 
-function selectFromReports(nearReports, farReports = []) {
+function selectWeatherFromReports(nearReports, farReports = []) {
   const stations = [
     { name: 'Near', distanceKm: 5, reports: nearReports },
     { name: 'Far', distanceKm: 40, reports: farReports },
@@ -36,7 +36,9 @@ test.each([
     createReport(0, { seaLevelPressureHpa: currentHpa }),
   ];
 
-  expect(selectFromReports(reports).pressureTrend.value).toBe(expectedTrend);
+  expect(selectWeatherFromReports(reports).pressureTrend.value).toBe(
+    expectedTrend
+  );
 });
 
 test('compares altimeter settings when the earlier report lacks sea-level pressure', () => {
@@ -45,7 +47,7 @@ test('compares altimeter settings when the earlier report lacks sea-level pressu
     createReport(0, { seaLevelPressureHpa: 1015, altimeterHpa: 1025 }),
   ];
 
-  expect(selectFromReports(reports).pressureTrend.value).toBe('steady');
+  expect(selectWeatherFromReports(reports).pressureTrend.value).toBe('steady');
 });
 
 test('has no trend when the earlier report is only an hour old', () => {
@@ -54,7 +56,9 @@ test('has no trend when the earlier report is only an hour old', () => {
     createReport(0, { altimeterHpa: 1025 }),
   ];
 
-  expect(selectFromReports(reports).pressureTrend.status).toBe('no_data');
+  expect(selectWeatherFromReports(reports).pressureTrend.status).toBe(
+    'no_data'
+  );
 });
 
 test.each([
@@ -64,14 +68,14 @@ test.each([
   'a report %d minutes from the catch gives the status %s',
   (ageMinutes, status) => {
     expect(
-      selectFromReports([createReport(ageMinutes, { airTempC: 12 })]).airTempC
-        .status
+      selectWeatherFromReports([createReport(ageMinutes, { airTempC: 12 })])
+        .airTempC.status
     ).toBe(status);
   }
 );
 
 test('takes only the missing field from a farther station', () => {
-  const weather = selectFromReports(
+  const weather = selectWeatherFromReports(
     [createReport(0, { airTempC: 12 })],
     [createReport(0, { airTempC: 20, weather: 'Clear' })]
   );
@@ -83,7 +87,7 @@ test('takes only the missing field from a farther station', () => {
 });
 
 test('skips a pressure that a catch would reject', () => {
-  const weather = selectFromReports(
+  const weather = selectWeatherFromReports(
     [createReport(0, { altimeterHpa: 29.92 })],
     [createReport(0, { altimeterHpa: 1013 })]
   );

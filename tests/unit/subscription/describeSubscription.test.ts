@@ -11,7 +11,7 @@ import { DEFAULT_PROFILE } from '@/lib/domain/user';
 const EXPIRES_AT = new Date(2027, 5, 20, 12).getTime();
 const MONTH_BEFORE_EXPIRY = EXPIRES_AT - 30 * millisecondsInDay;
 
-function describeAt(now, fields = {}) {
+function describeSubscriptionAt(now, fields = {}) {
   const profile = {
     ...DEFAULT_PROFILE,
     subStatus: 'active',
@@ -27,7 +27,7 @@ function describeAt(now, fields = {}) {
 }
 
 test('shows the status, source and expiry', () => {
-  expect(describeAt(MONTH_BEFORE_EXPIRY)).toEqual({
+  expect(describeSubscriptionAt(MONTH_BEFORE_EXPIRY)).toEqual({
     title: 'Kit subscription',
     statusLabel: 'Active',
     detail: 'Until June 20, 2027',
@@ -37,7 +37,10 @@ test('shows the status, source and expiry', () => {
 
 test('shows the renewal date of a store subscription', () => {
   expect(
-    describeAt(MONTH_BEFORE_EXPIRY, { subSource: 'store', subWillRenew: true })
+    describeSubscriptionAt(MONTH_BEFORE_EXPIRY, {
+      subSource: 'store',
+      subWillRenew: true,
+    })
   ).toMatchObject({
     title: 'Store subscription',
     detail: 'Renews June 20, 2027',
@@ -46,7 +49,7 @@ test('shows the renewal date of a store subscription', () => {
 
 test('says that a kit year is saved while a store subscription renews', () => {
   expect(
-    describeAt(MONTH_BEFORE_EXPIRY, { subWillRenew: true }).detail
+    describeSubscriptionAt(MONTH_BEFORE_EXPIRY, { subWillRenew: true }).detail
   ).toContain('Your kit time is saved');
 });
 
@@ -59,14 +62,14 @@ test.each([
 ])(
   'the warning %d ms before the expiry is %s',
   (remainingMs, expectedTitle) => {
-    expect(describeAt(EXPIRES_AT - remainingMs).warning?.title).toBe(
-      expectedTitle
-    );
+    expect(
+      describeSubscriptionAt(EXPIRES_AT - remainingMs).warning?.title
+    ).toBe(expectedTitle);
   }
 );
 
 test('announces a renewal in the last week', () => {
-  const { warning } = describeAt(EXPIRES_AT - millisecondsInDay, {
+  const { warning } = describeSubscriptionAt(EXPIRES_AT - millisecondsInDay, {
     subSource: 'store',
     subWillRenew: true,
   });
@@ -75,7 +78,7 @@ test('announces a renewal in the last week', () => {
 });
 
 test('warns of a failed payment in billing grace', () => {
-  const { warning } = describeAt(MONTH_BEFORE_EXPIRY, {
+  const { warning } = describeSubscriptionAt(MONTH_BEFORE_EXPIRY, {
     subSource: 'store',
     subStatus: 'grace',
   });
@@ -84,9 +87,9 @@ test('warns of a failed payment in billing grace', () => {
 });
 
 test('shows a cached active status as ended after the offline grace', () => {
-  expect(describeAt(EXPIRES_AT + 3 * millisecondsInDay).statusLabel).toBe(
-    'Ended'
-  );
+  expect(
+    describeSubscriptionAt(EXPIRES_AT + 3 * millisecondsInDay).statusLabel
+  ).toBe('Ended');
 });
 
 test('names the reset date on the last day of a long month', () => {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Point } from '../shared/geometry';
-import { createEllipsePath, fillPath } from './svg';
+import { fillPath } from '../shared/paths';
+import { createEllipsePath } from './svg';
 
 type GradientStop = [offset: number, color: string, opacity?: number];
 

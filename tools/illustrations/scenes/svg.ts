@@ -1,22 +1,10 @@
 import type { Point } from '../shared/geometry';
+import { strokePath } from '../shared/paths';
 
 export type Bounds = [x: number, y: number, width: number, height: number];
 
 function formatPoint([x, y]: Point): string {
   return `${x.toFixed(2)},${y.toFixed(2)}`;
-}
-
-export function fillPath(path: string, color: string, opacity = 1): string {
-  return `<path d="${path}" fill="${color}" fill-opacity="${opacity}"/>`;
-}
-
-export function strokePath(
-  path: string,
-  color: string,
-  width: number,
-  opacity = 1
-): string {
-  return `<path d="${path}" fill="none" stroke="${color}" stroke-width="${width}" stroke-opacity="${opacity}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
 /** Uses a zero-length stroke, so that `mapPathPoints` can move the circle. */

@@ -17,6 +17,10 @@ export function interpolatePoint(from: Point, to: Point, ratio: number): Point {
   ];
 }
 
+export function getDistance(from: Point, to: Point): number {
+  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+}
+
 /** `angleDegrees` runs clockwise from the positive x axis, as in SVG. */
 export function offsetPoint(
   [x, y]: Point,

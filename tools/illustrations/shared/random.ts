@@ -2,7 +2,7 @@ import seedrandom from 'seedrandom';
 
 export interface Random {
   /** Returns a number in [min, max). */
-  getBetween(min: number, max: number): number;
+  getNumberInRange(min: number, max: number): number;
   /** Returns a number in [-amplitude, amplitude). */
   getJitter(amplitude: number): number;
 }
@@ -10,10 +10,10 @@ export interface Random {
 /** Equal seeds give equal sequences, so each render is reproducible. */
 export function createRandom(seed: string): Random {
   const getNext = seedrandom(seed);
-  const getBetween = (min: number, max: number): number =>
+  const getNumberInRange = (min: number, max: number): number =>
     min + getNext() * (max - min);
   return {
-    getBetween,
-    getJitter: (amplitude) => getBetween(-amplitude, amplitude),
+    getNumberInRange,
+    getJitter: (amplitude) => getNumberInRange(-amplitude, amplitude),
   };
 }

@@ -3,7 +3,7 @@ import {
   lightenColor,
   mixColors,
 } from '../../illustrations/shared/color';
-import { easeBetween } from '../animation';
+import { getEasedRatio } from '../animation';
 import type { Sample } from './spline';
 import { ORANGE, type Strand } from './strand';
 
@@ -36,8 +36,8 @@ function getSampleColor(strand: Strand, sample: Sample): string {
   const tagRatio =
     tagIndex === undefined
       ? 0
-      : easeBetween(sample.pathIndex, tagIndex - 0.5, tagIndex + 0.5);
-  const shadeRatio = 0.12 * (1 - easeBetween(sample.point[2], -36, 4));
+      : getEasedRatio(sample.pathIndex, tagIndex - 0.5, tagIndex + 0.5);
+  const shadeRatio = 0.12 * (1 - getEasedRatio(sample.point[2], -36, 4));
   return darkenColor(mixColors(color, ORANGE, tagRatio), shadeRatio);
 }
 

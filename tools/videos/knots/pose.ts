@@ -1,7 +1,7 @@
 import { interpolate } from 'd3-interpolate';
 
 import { interpolateNumber } from '../../illustrations/shared/geometry';
-import { type Camera, easeBetween } from '../animation';
+import { type Camera, getEasedRatio } from '../animation';
 import { type Sample, sampleSpline } from './spline';
 import type { Strand } from './strand';
 
@@ -87,7 +87,7 @@ export function getKnotFrame(
   const keyframes = knot.steps[stepIndex];
   const position = (progress / MOTION_END) * keyframes.length;
   const index = Math.min(Math.floor(position), keyframes.length - 1);
-  const ratio = easeBetween(position, index, index + 1);
+  const ratio = getEasedRatio(position, index, index + 1);
   const from = applyKeyframes(knot.initialPose, [
     ...knot.steps.slice(0, stepIndex).flat(),
     ...keyframes.slice(0, index),

@@ -4,16 +4,15 @@ import {
   createEllipsePath,
   createPolylinePath,
   drawCircle,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../../illustrations/scenes/svg';
 import { darkenColor } from '../../illustrations/shared/color';
 import {
   interpolateNumber,
   type Point,
 } from '../../illustrations/shared/geometry';
-import { easeBetween } from '../animation';
+import { fillPath, strokePath } from '../../illustrations/shared/paths';
+import { getEasedRatio } from '../animation';
 import { createPolyline } from '../knots/drawStrand';
 import { sampleSpline } from '../knots/spline';
 import { BLUE, ORANGE } from '../knots/strand';
@@ -96,7 +95,7 @@ export function addFloatant([x, y]: Point): Part {
   return (ratio) =>
     fadeDrawing(
       positionDrawing(drop, [x, y - 110 * (1 - ratio)]),
-      easeBetween(ratio, 0, 0.1) - easeBetween(ratio, 0.92, 1)
+      getEasedRatio(ratio, 0, 0.1) - getEasedRatio(ratio, 0.92, 1)
     );
 }
 
@@ -109,7 +108,7 @@ export function createDiagramScenes(partsByStep: Part[][]): Scene[] {
       ...earlierParts.map((drawPart) => drawPart(1)),
       ...parts.map((drawPart, index) =>
         position > index
-          ? drawPart(easeBetween(position, index, index + 1))
+          ? drawPart(getEasedRatio(position, index, index + 1))
           : ''
       ),
     ].join('');

@@ -24,7 +24,7 @@ import {
   createDiagramScenes,
 } from './diagram';
 import { drawCast, drawDropperDrift, drawIndicatorDepth } from './riverScenes';
-import { LINE_AND_LEADER, tieFly, TIPPET } from './standardRig';
+import { LINE_AND_LEADER, addFlyAndKnot, TIPPET } from './standardRig';
 
 const DRY_FLY = 'flies/parachute-adams-gray';
 const EMERGER = 'flies/klinkhammer-olive';
@@ -58,7 +58,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ...createDiagramScenes([
       LINE_AND_LEADER,
       TIPPET,
-      [...tieFly(DRY_FLY, 'improved-clinch'), addFloatant([230, 560])],
+      [...addFlyAndKnot(DRY_FLY, 'improved-clinch'), addFloatant([230, 560])],
     ]),
     createFishingScene((progress) => drawSurfaceDrift(DRY_FLY, progress)),
   ]),
@@ -66,7 +66,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ...createDiagramScenes([
       LINE_AND_LEADER,
       TIPPET,
-      [...tieFly(EMERGER, 'davy'), addFloatant([276, 520])],
+      [...addFlyAndKnot(EMERGER, 'davy'), addFloatant([276, 520])],
     ]),
     createFishingScene((progress) => drawSurfaceDrift(EMERGER, progress)),
   ]),
@@ -74,7 +74,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
     ...createDiagramScenes([
       [...LINE_AND_LEADER, ...TIPPET],
       [
-        ...tieFly(NYMPH, 'improved-clinch'),
+        ...addFlyAndKnot(NYMPH, 'improved-clinch'),
         (ratio) => drawSplitShot([408, 295], 2 * ratio),
       ],
     ]),
@@ -84,7 +84,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
   'rig-soft-hackle': animateRig(SOFT_HACKLE, [
     ...createDiagramScenes([
       [...LINE_AND_LEADER, ...TIPPET],
-      tieFly(SOFT_HACKLE, 'improved-clinch'),
+      addFlyAndKnot(SOFT_HACKLE, 'improved-clinch'),
     ]),
     createFishingScene((progress) =>
       drawCast(SOFT_HACKLE, SWING_START, progress)
@@ -94,7 +94,7 @@ export const RIG_ANIMATIONS: Record<string, Animation> = {
   'rig-streamer': animateRig(STREAMER, [
     ...createDiagramScenes([
       [...LINE_AND_LEADER, ...TIPPET],
-      tieFly(STREAMER, 'non-slip-loop'),
+      addFlyAndKnot(STREAMER, 'non-slip-loop'),
     ]),
     createFishingScene(
       () => drawBank(LANDSCAPES.summer),

@@ -1,10 +1,11 @@
 import { PALETTE } from '../../illustrations/scenes/palette';
-import { createPolylinePath, strokePath } from '../../illustrations/scenes/svg';
+import { createPolylinePath } from '../../illustrations/scenes/svg';
 import {
   interpolateNumber,
   type Point,
 } from '../../illustrations/shared/geometry';
-import { easeBetween } from '../animation';
+import { strokePath } from '../../illustrations/shared/paths';
+import { getEasedRatio } from '../animation';
 import {
   drawIndicator,
   drawLeader,
@@ -27,12 +28,12 @@ export function drawCast(
   const landingY = interpolateNumber(
     70,
     SURFACE_Y,
-    easeBetween(progress, 0.12, 0.38)
+    getEasedRatio(progress, 0.12, 0.38)
   );
   return drawTightLineFly(fly, [
-    interpolateNumber(700, x + 50, easeBetween(progress, 0, 0.32)) -
-      50 * easeBetween(progress, 0.38, 0.9),
-    interpolateNumber(landingY, y, easeBetween(progress, 0.38, 0.9)),
+    interpolateNumber(700, x + 50, getEasedRatio(progress, 0, 0.32)) -
+      50 * getEasedRatio(progress, 0.38, 0.9),
+    interpolateNumber(landingY, y, getEasedRatio(progress, 0.38, 0.9)),
   ]);
 }
 
@@ -46,8 +47,8 @@ export function drawIndicatorDepth(progress: number): string {
   ];
   const drawMeasure = (from: Point, to: Point, color: string): string =>
     strokePath(createPolylinePath([from, to]), color, 9);
-  const firstDepth = easeBetween(progress, 0.15, 0.42);
-  const extraDepth = 0.5 * easeBetween(progress, 0.5, 0.72);
+  const firstDepth = getEasedRatio(progress, 0.15, 0.42);
+  const extraDepth = 0.5 * getEasedRatio(progress, 0.5, 0.72);
   return [
     drawMeasure([40, SURFACE_Y + 6], [40, shotY], PALETTE.sun),
     drawMeasure(

@@ -36,6 +36,6 @@ export const TIPPET: Part[] = [
   addKnot('double-surgeons', LEADER_TIP, [340, 186]),
 ];
 
-export function tieFly(name: SpriteName, knotId: string): Part[] {
+export function addFlyAndKnot(name: SpriteName, knotId: string): Part[] {
   return [addFly(name, HOOK_EYE), addKnot(knotId, HOOK_EYE, [440, 456])];
 }

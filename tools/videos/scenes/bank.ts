@@ -1,12 +1,9 @@
 import { fillGradient } from '../../illustrations/scenes/effects';
 import { drawGrass } from '../../illustrations/scenes/parts/plants';
 import { drawStone } from '../../illustrations/scenes/parts/water';
-import {
-  drawSeries,
-  fillPath,
-  strokePath,
-} from '../../illustrations/scenes/svg';
+import { drawSeries } from '../../illustrations/scenes/svg';
 import { darkenColor } from '../../illustrations/shared/color';
+import { fillPath, strokePath } from '../../illustrations/shared/paths';
 import type { Landscape } from './settings';
 
 /** Draws an undercut bank at the left edge of the frame. */

@@ -1,15 +1,11 @@
 import { PALETTE } from '../../illustrations/scenes/palette';
-import {
-  drawCircle,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../../illustrations/scenes/svg';
+import { drawCircle, positionDrawing } from '../../illustrations/scenes/svg';
 import {
   createCurvePath,
   type Point,
 } from '../../illustrations/shared/geometry';
-import { easeBetween } from '../animation';
+import { fillPath, strokePath } from '../../illustrations/shared/paths';
+import { getEasedRatio } from '../animation';
 import { getDriftX, SURFACE_Y } from './river';
 import { getOscillation } from './scene';
 import { drawSprite, type SpriteName } from './sprites';
@@ -86,7 +82,7 @@ export function drawIndicatorDrift(
     SURFACE_Y -
     4 +
     2 * getOscillation(progress, 5) +
-    52 * easeBetween(progress, TAKE_PROGRESS, 0.84);
+    52 * getEasedRatio(progress, TAKE_PROGRESS, 0.84);
   return drawTake(
     {
       species: 'fish/rainbow-trout',
@@ -122,8 +118,8 @@ export function drawSwing(progress: number): string {
       species: 'fish/rainbow-trout',
       restPosition: [250, 620],
       getFoodPosition: (time) => [
-        startX + 240 * easeBetween(time, 0, 0.7),
-        startY - 210 * easeBetween(time, 0.08, 0.74),
+        startX + 240 * getEasedRatio(time, 0, 0.7),
+        startY - 210 * getEasedRatio(time, 0.08, 0.74),
       ],
       drawFood: (position) =>
         drawTightLineFly(
@@ -143,7 +139,7 @@ export function drawRetrieve(progress: number): string {
       restPosition: [270, 610],
       getFoodPosition: (time) => {
         const stripCount = STRIP_START_PROGRESSES.reduce(
-          (sum, start) => sum + easeBetween(time, start, start + 0.1),
+          (sum, start) => sum + getEasedRatio(time, start, start + 0.1),
           0
         );
         return [

@@ -7,15 +7,14 @@ import {
   createRectanglePath,
   drawCircle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../../illustrations/scenes/svg';
 import {
   darkenColor,
   lightenColor,
   mixColors,
 } from '../../illustrations/shared/color';
+import { fillPath, strokePath } from '../../illustrations/shared/paths';
 import { createRandom } from '../../illustrations/shared/random';
 import { FRAME_SIZE } from '../animation';
 import type { Scene } from './scene';
@@ -55,11 +54,11 @@ function drawRiverbed(waterColor: string): string {
     drawSeries(count, (ratio) =>
       drawStone(
         [ratio * FRAME_SIZE, y + random.getJitter(7)],
-        radius * random.getBetween(0.8, 1.2),
+        radius * random.getNumberInRange(0.8, 1.2),
         mixColors(
           darkenColor(waterColor, 0.25),
           '#8A8F84',
-          random.getBetween(0.05, 0.4)
+          random.getNumberInRange(0.05, 0.4)
         )
       )
     );

@@ -1,7 +1,7 @@
 import {
   type Animation,
   BACKGROUND_COLOR,
-  easeBetween,
+  getEasedRatio,
   FRAME_SIZE,
 } from '../animation';
 import { createFrame } from '../createFrame';
@@ -23,7 +23,7 @@ export function animateScenes(
     if (stepIndex === 0 || progress >= CROSSFADE_END) {
       return createFrame(CAMERA, content);
     }
-    const opacity = easeBetween(progress, 0, CROSSFADE_END);
+    const opacity = getEasedRatio(progress, 0, CROSSFADE_END);
     return createFrame(
       CAMERA,
       `${scenes[stepIndex - 1](1)}<g opacity="${opacity}"><rect width="100%" height="100%" fill="${BACKGROUND_COLOR}"/>${content}</g>`

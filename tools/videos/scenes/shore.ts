@@ -1,12 +1,8 @@
 import { drawPineRow } from '../../illustrations/scenes/parts/plants';
-import {
-  drawCircle,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../../illustrations/scenes/svg';
+import { drawCircle, positionDrawing } from '../../illustrations/scenes/svg';
 import { darkenColor } from '../../illustrations/shared/color';
 import type { Point } from '../../illustrations/shared/geometry';
+import { fillPath, strokePath } from '../../illustrations/shared/paths';
 import type { Landscape } from './settings';
 
 const TREES = [

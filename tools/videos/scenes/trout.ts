@@ -4,7 +4,7 @@ import {
   interpolatePoint,
   type Point,
 } from '../../illustrations/shared/geometry';
-import { easeBetween } from '../animation';
+import { getEasedRatio } from '../animation';
 import { SURFACE_Y } from './river';
 import { fadeDrawing, getOscillation } from './scene';
 import { drawSprite, type SpriteName } from './sprites';
@@ -47,14 +47,14 @@ function drawRings(x: number, progress: number): string {
 export function drawTake(take: Take, progress: number): string {
   const { species = 'fish/brown-trout', restPosition } = take;
   const [takeX, takeY] = take.getFoodPosition(TAKE_PROGRESS);
-  const approachRatio = easeBetween(progress, 0.36, TAKE_PROGRESS);
-  const descentRatio = easeBetween(progress, TAKE_PROGRESS, 1);
+  const approachRatio = getEasedRatio(progress, 0.36, TAKE_PROGRESS);
+  const descentRatio = getEasedRatio(progress, TAKE_PROGRESS, 1);
   const [x, y] = interpolatePoint(restPosition, [takeX, takeY], approachRatio);
   const mouth: Point = [x - 14 * descentRatio, y + 44 * descentRatio];
   const pitchDegrees = Math.max(-32, (takeY - restPosition[1]) / 5);
   const angleDegrees =
     pitchDegrees *
-      easeBetween(progress, 0.32, 0.58) *
+      getEasedRatio(progress, 0.32, 0.58) *
       (1 - 0.8 * descentRatio) +
     getOscillation(progress, 4);
   return [
@@ -70,6 +70,6 @@ export function drawTake(take: Take, progress: number): string {
 export function hideAfterTake(food: string, progress: number): string {
   return fadeDrawing(
     food,
-    1 - easeBetween(progress, TAKE_PROGRESS - 0.02, TAKE_PROGRESS + 0.03)
+    1 - getEasedRatio(progress, TAKE_PROGRESS - 0.02, TAKE_PROGRESS + 0.03)
   );
 }

@@ -1,5 +1,6 @@
 import { PALETTE } from '../../illustrations/scenes/palette';
-import { drawCircle, fillPath } from '../../illustrations/scenes/svg';
+import { drawCircle } from '../../illustrations/scenes/svg';
+import { fillPath } from '../../illustrations/shared/paths';
 import type { Animation } from '../animation';
 import { drawBank } from '../scenes/bank';
 import {

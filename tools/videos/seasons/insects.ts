@@ -24,7 +24,8 @@ export function createSwarm(
         name,
         [
           200 + ratio * 440 + 26 * getOscillation(progress, 1, index * 2),
-          random.getBetween(80, 170) + 20 * getOscillation(progress, 3, index),
+          random.getNumberInRange(80, 170) +
+            20 * getOscillation(progress, 3, index),
         ],
         width,
         -18 + 8 * getOscillation(progress, 6, index)

@@ -6,14 +6,13 @@ import {
   drawCircle,
   drawRectangle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../../illustrations/scenes/svg';
 import { mixColors } from '../../illustrations/shared/color';
 import { interpolateNumber } from '../../illustrations/shared/geometry';
+import { fillPath, strokePath } from '../../illustrations/shared/paths';
 import { createRandom } from '../../illustrations/shared/random';
-import { easeBetween, FRAME_SIZE } from '../animation';
+import { getEasedRatio, FRAME_SIZE } from '../animation';
 import { SURFACE_Y } from '../scenes/river';
 import { getOscillation, type Scene } from '../scenes/scene';
 import { drawSprite } from '../scenes/sprites';
@@ -26,9 +25,13 @@ export function createThermometer(fromLevel: number, toLevel: number): Scene {
     const level = interpolateNumber(
       fromLevel,
       toLevel,
-      easeBetween(progress, 0.1, 0.7)
+      getEasedRatio(progress, 0.1, 0.7)
     );
-    const color = mixColors('#2678B2', '#D92D20', easeBetween(level, 0.5, 0.9));
+    const color = mixColors(
+      '#2678B2',
+      '#D92D20',
+      getEasedRatio(level, 0.5, 0.9)
+    );
     return [
       drawRectangle([24, 24, 68, 168], 34, PALETTE.white, 0.94),
       strokePath('M58,50V156', '#D5DDE2', 16),
@@ -48,9 +51,9 @@ export function createFallingParticles(particle: string, count: number): Scene {
         particle,
         [
           ratio * FRAME_SIZE + 16 * getOscillation(progress, 2, index),
-          ((random.getBetween(0, 1) + progress) % 1) * SURFACE_Y,
+          ((random.getNumberInRange(0, 1) + progress) % 1) * SURFACE_Y,
         ],
-        random.getBetween(0.6, 1.2),
+        random.getNumberInRange(0.6, 1.2),
         50 * getOscillation(progress, 2, index)
       )
     );
@@ -75,15 +78,15 @@ export function drawRedd(progress: number): string {
   const gravel = drawSeries(110, (ratio) =>
     drawStone(
       [380 + random.getJitter(110 + ratio * 110), 650 + ratio * 52],
-      random.getBetween(9, 16),
-      mixColors('#EFE2C0', '#BFA678', random.getBetween(0, 1))
+      random.getNumberInRange(9, 16),
+      mixColors('#EFE2C0', '#BFA678', random.getNumberInRange(0, 1))
     )
   );
   const boundary = strokePath(
     createEllipsePath([380, 596], 290, 116),
     PALETTE.orange,
     6,
-    easeBetween(progress, 0.2, 0.4)
+    getEasedRatio(progress, 0.2, 0.4)
   );
   return gravel + dashStrokes(boundary, 14, 16);
 }
@@ -105,7 +108,7 @@ export function drawRelease(progress: number): string {
     strokePath(rim, PALETTE.bark, 14),
     strokePath(rim, PALETTE.wood, 9),
   ].join('');
-  const swimRatio = easeBetween(progress, 0.42, 1);
+  const swimRatio = getEasedRatio(progress, 0.42, 1);
   return [
     drawSprite(
       'fish/rainbow-trout',
@@ -113,6 +116,6 @@ export function drawRelease(progress: number): string {
       290,
       2 * getOscillation(progress, 6)
     ),
-    `<g transform="rotate(${30 * easeBetween(progress, 0.2, 0.5)} 40 296)">${net}</g>`,
+    `<g transform="rotate(${30 * getEasedRatio(progress, 0.2, 0.5)} 40 296)">${net}</g>`,
   ].join('');
 }

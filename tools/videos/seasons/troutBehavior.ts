@@ -1,6 +1,7 @@
 import { PALETTE } from '../../illustrations/scenes/palette';
-import { fillPath, positionDrawing } from '../../illustrations/scenes/svg';
-import { easeBetween } from '../animation';
+import { positionDrawing } from '../../illustrations/scenes/svg';
+import { fillPath } from '../../illustrations/shared/paths';
+import { getEasedRatio } from '../animation';
 import { drawRestingTrout } from '../scenes/trout';
 
 export function drawDeepTrout(progress: number): string {
@@ -13,8 +14,8 @@ export function drawDeepTrout(progress: number): string {
 
 /** Draws a trout that bolts when a shadow crosses the water. */
 export function drawSpookedTrout(progress: number): string {
-  const shadowX = -260 + 330 * easeBetween(progress, 0.15, 0.55);
-  const escapeRatio = easeBetween(progress, 0.46, 0.62);
+  const shadowX = -260 + 330 * getEasedRatio(progress, 0.15, 0.55);
+  const escapeRatio = getEasedRatio(progress, 0.46, 0.62);
   return (
     positionDrawing(
       drawRestingTrout('fish/brown-trout', [0, 0], 290, progress),

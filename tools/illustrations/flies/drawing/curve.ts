@@ -26,10 +26,6 @@ export function getAngle(from: Point, to: Point): number {
   return (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;
 }
 
-export function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
-}
-
 export function getCurveAngle(curve: Point[], ratio: number): number {
   return getAngle(
     evaluateBezier(curve, ratio - TANGENT_STEP),

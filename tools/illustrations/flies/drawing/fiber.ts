@@ -78,11 +78,12 @@ function drawBarbules(
   const drawNode = ({ center, angle }: Node): string =>
     drawSeries(4, (ratio) => {
       const root = offsetPoint(center, angle, random.getJitter(9));
-      const deviation = Math.sign(ratio - 0.5) * random.getBetween(10, 38);
+      const deviation =
+        Math.sign(ratio - 0.5) * random.getNumberInRange(10, 38);
       const tip = offsetPoint(
         root,
         angle + deviation,
-        length * random.getBetween(0.5, 1)
+        length * random.getNumberInRange(0.5, 1)
       );
       return drawPolyline([root, tip], color, 1.8, 0.4);
     });

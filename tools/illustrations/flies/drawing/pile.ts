@@ -30,7 +30,7 @@ export function createPileTexture({
   return (tube, colors, random) => {
     const fiberCount = (tube.length * tube.maxRadius * 2 * density) / 100;
     const fibers = drawSeries(fiberCount, () => {
-      const ratio = random.getBetween(0, 1);
+      const ratio = random.getNumberInRange(0, 1);
       const lateral = Math.sin(random.getJitter(1.4));
       const root = tube.getPoint(ratio, lateral * 0.94);
       const axisPoint = tube.getPoint(
@@ -38,7 +38,7 @@ export function createPileTexture({
         0
       );
       const angle = getAngle(axisPoint, root) + random.getJitter(scatter);
-      const halfLength = (length / 2) * random.getBetween(0.4, 1);
+      const halfLength = (length / 2) * random.getNumberInRange(0.4, 1);
       const middle = offsetPoint(root, angle, halfLength);
       const tip = offsetPoint(
         middle,

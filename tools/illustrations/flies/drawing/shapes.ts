@@ -71,5 +71,5 @@ export function varyColor(
 }
 
 export function pickColor(colors: string[], random: Random): string {
-  return colors[Math.floor(random.getBetween(0, colors.length))];
+  return colors[Math.floor(random.getNumberInRange(0, colors.length))];
 }

@@ -48,8 +48,11 @@ const drawWireWraps: Texture = (tube, colors) =>
 const drawFoam: Texture = (tube, [color], random) =>
   drawSeries((tube.length * tube.maxRadius) / 14, () =>
     drawCircle(
-      tube.getPoint(random.getBetween(0.01, 0.99), random.getJitter(0.92)),
-      random.getBetween(0.8, 1.9),
+      tube.getPoint(
+        random.getNumberInRange(0.01, 0.99),
+        random.getJitter(0.92)
+      ),
+      random.getNumberInRange(0.8, 1.9),
       varyColor(color, 0.25, random),
       0.6
     )
@@ -58,15 +61,15 @@ const drawFoam: Texture = (tube, [color], random) =>
 const drawGravel: Texture = (tube, colors, random) =>
   drawSeries((tube.length * tube.maxRadius) / 70, () => {
     const center = tube.getPoint(
-      random.getBetween(0.02, 0.98),
+      random.getNumberInRange(0.02, 0.98),
       random.getJitter(0.92)
     );
-    const radius = random.getBetween(7, 16);
+    const radius = random.getNumberInRange(7, 16);
     const outline = [0, 60, 120, 180, 240, 300].map((angle) =>
       offsetPoint(
         center,
         angle + random.getJitter(22),
-        radius * random.getBetween(0.75, 1.1)
+        radius * random.getNumberInRange(0.75, 1.1)
       )
     );
     return (

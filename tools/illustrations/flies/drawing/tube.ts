@@ -1,6 +1,10 @@
-import { interpolateNumber, type Point } from '../../shared/geometry';
+import {
+  getDistance,
+  interpolateNumber,
+  type Point,
+} from '../../shared/geometry';
 import type { Random } from '../../shared/random';
-import { createRatios, getCurvePoint, getDistance } from './curve';
+import { createRatios, getCurvePoint } from './curve';
 import { drawPolygon, drawSeries } from './shapes';
 
 const SHADOW_COLOR = '#1A0F08';

@@ -1,6 +1,6 @@
 import { darkenColor, lightenColor, mixColors } from '../../shared/color';
-import { offsetPoint, type Point } from '../../shared/geometry';
-import { getCurvePoint, getDistance } from '../drawing/curve';
+import { getDistance, offsetPoint, type Point } from '../../shared/geometry';
+import { getCurvePoint } from '../drawing/curve';
 import { drawCircle, drawPolyline, drawSeries } from '../drawing/shapes';
 import type { Part } from '../types';
 
@@ -53,16 +53,16 @@ export function createYarnBall({
     const center = getCurvePoint(hook.shank, position, offset);
     const highlight = offsetPoint(center, -118, radius * 0.45);
     const fibers = drawSeries(radius ** 2 / 2, () => {
-      const angle = random.getBetween(0, 360);
+      const angle = random.getNumberInRange(0, 360);
       const root = offsetPoint(
         center,
         angle,
-        radius * Math.sqrt(random.getBetween(0, 0.98))
+        radius * Math.sqrt(random.getNumberInRange(0, 0.98))
       );
       const tip = offsetPoint(
         root,
         angle + random.getJitter(45),
-        random.getBetween(3, 9)
+        random.getNumberInRange(3, 9)
       );
       const shade =
         getDistance(root, highlight) / radius - 0.7 + random.getJitter(0.16);

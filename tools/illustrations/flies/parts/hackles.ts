@@ -1,10 +1,9 @@
-import { interpolateNumber, type Point } from '../../shared/geometry';
 import {
-  getAngle,
-  getCurveAngle,
-  getCurvePoint,
   getDistance,
-} from '../drawing/curve';
+  interpolateNumber,
+  type Point,
+} from '../../shared/geometry';
+import { getAngle, getCurveAngle, getCurvePoint } from '../drawing/curve';
 import { drawFiber, type Material } from '../drawing/fiber';
 import { drawSeries } from '../drawing/shapes';
 import type { Span } from '../drawing/tube';
@@ -42,7 +41,7 @@ export function createHackle(options: HackleOptions): Part {
     const drawTurn = (ratio: number, fiberCount: number): string =>
       drawSeries(fiberCount, (step, index) => {
         const side = index % 2 === 0 ? 1 : -1;
-        const projection = Math.cos(random.getBetween(0, 0.95));
+        const projection = Math.cos(random.getNumberInRange(0, 0.95));
         const position =
           interpolateNumber(...span, ratio) + (0.5 - step) * pitch * 0.55;
         const flare = (0.5 - ratio) * 20 + (step - 0.5) * 18;
@@ -51,7 +50,7 @@ export function createHackle(options: HackleOptions): Part {
           root: getCurvePoint(
             hook.shank,
             position,
-            side * random.getBetween(-4, 16)
+            side * random.getNumberInRange(-4, 16)
           ),
           angle: getCurveAngle(hook.shank, position) + side * lean + 3,
           length: interpolateNumber(...lengths, ratio) * projection,
@@ -83,9 +82,10 @@ export function createSoftHackle(
         const lateral = Math.cos(ratio * Math.PI + random.getJitter(0.1));
         const fiber = {
           root: getCurvePoint(hook.shank, position, lateral * 16),
-          angle: 180 - lateral * random.getBetween(52, 84),
+          angle: 180 - lateral * random.getNumberInRange(52, 84),
           length:
-            length * (0.62 + Math.abs(lateral) * random.getBetween(0.2, 0.38)),
+            length *
+            (0.62 + Math.abs(lateral) * random.getNumberInRange(0.2, 0.38)),
           curl: lateral * 42,
         };
         return drawFiber(fiber, material, random);
@@ -108,10 +108,11 @@ export function createParachute(
         const root = getCurvePoint(
           hook.shank,
           position,
-          -random.getBetween(34, 58)
+          -random.getNumberInRange(34, 58)
         );
         const tip: Point = [
-          root[0] + Math.cos(azimuth) * length * random.getBetween(0.85, 1),
+          root[0] +
+            Math.cos(azimuth) * length * random.getNumberInRange(0.85, 1),
           root[1] +
             side * Math.sin(azimuth) * length * PARACHUTE_TILT +
             random.getJitter(9),

@@ -28,11 +28,12 @@ export function createRubberLegs({
     const drawLeg = (angle: number): string => {
       // Each leg leaves the body steeply and bends toward the shank's axis.
       const bow =
-        Math.sign(Math.sin((angle * Math.PI) / 90)) * random.getBetween(14, 30);
+        Math.sign(Math.sin((angle * Math.PI) / 90)) *
+        random.getNumberInRange(14, 30);
       const tip = offsetPoint(
         root,
         angle,
-        length * random.getBetween(0.92, 1.05)
+        length * random.getNumberInRange(0.92, 1.05)
       );
       const leg = createTube(
         [root, offsetPoint(root, angle + bow, length / 2), tip],

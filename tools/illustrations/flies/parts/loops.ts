@@ -46,12 +46,12 @@ export function createLoop({
 }: LoopOptions): Part {
   return ({ hook, random }) => ({
     front: drawSeries(count, () => {
-      const offset = -height * random.getBetween(0.65, 1.33);
+      const offset = -height * random.getNumberInRange(0.65, 1.33);
       const curve = [
         getCurvePoint(hook.shank, span[0]),
         getCurvePoint(
           hook.shank,
-          span[0] - random.getBetween(-0.04, 0.14),
+          span[0] - random.getNumberInRange(-0.04, 0.14),
           offset
         ),
         getCurvePoint(hook.shank, span[1] + random.getJitter(0.07), offset),
@@ -75,7 +75,7 @@ export function createLoopWing(
         offsetPoint(
           root,
           angle + random.getJitter(6),
-          length * random.getBetween(1.3, 1.55)
+          length * random.getNumberInRange(1.3, 1.55)
         )
       );
       return drawStrand([root, ...controlPoints, root], material, random);
@@ -97,7 +97,7 @@ export function createVeil(
       drawSeries(70, (step) => {
         const lateral = Math.cos(step * Math.PI) * 1.04;
         const drift = random.getJitter(0.4);
-        const lengthRatio = random.getBetween(0.7, 1);
+        const lengthRatio = random.getNumberInRange(0.7, 1);
         const points = createRatios(48).map((ratio) =>
           tube.getPoint(
             1 - ratio ** 2 * lengthRatio,

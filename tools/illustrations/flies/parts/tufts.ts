@@ -48,7 +48,7 @@ export function createTuft(options: TuftOptions): Part {
       const fiber = {
         root: offsetPoint(origin, angle + 90, (lateral * rootWidth) / 2),
         angle: angle + spread * (lateral * 0.8 + random.getJitter(0.15)),
-        length: length * random.getBetween(minLengthRatio, 1),
+        length: length * random.getNumberInRange(minLengthRatio, 1),
         curl:
           curl +
           lateral * spread * 0.4 +

@@ -42,9 +42,10 @@ function drawBarring(vane: Tube, color: string, random: Random): string {
         0.1 +
         ratio * 0.82 +
         (Math.abs(lateral) * 12 + random.getJitter(3)) / vane.length;
-      const points = [start, start + random.getBetween(1, 9) / vane.length].map(
-        (value) => vane.getPoint(value, lateral)
-      );
+      const points = [
+        start,
+        start + random.getNumberInRange(1, 9) / vane.length,
+      ].map((value) => vane.getPoint(value, lateral));
       return drawPolyline(points, color, 2.4, 0.8);
     })
   );

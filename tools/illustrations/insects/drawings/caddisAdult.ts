@@ -1,8 +1,9 @@
+import { strokePath } from '../../shared/paths';
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
 import { drawFilament, drawHairs } from '../parts/limbs';
 import { parsePoints } from '../parts/outline';
-import { drawLine, strokePath, transformLayers } from '../parts/paint';
+import { drawLine, transformLayers } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments } from '../parts/segments';
 import { createSpine } from '../parts/spine';

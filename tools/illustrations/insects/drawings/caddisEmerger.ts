@@ -1,8 +1,9 @@
+import { strokePath } from '../../shared/paths';
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
 import { drawFilament } from '../parts/limbs';
 import { parsePoints } from '../parts/outline';
-import { drawLine, drawPatch, fadeLayers, strokePath } from '../parts/paint';
+import { drawLine, drawPatch, fadeLayers } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments } from '../parts/segments';
 import { createSpine } from '../parts/spine';

@@ -40,11 +40,13 @@ function drawPebbleRow(offset: number): string {
       );
       const radius =
         CASE.getRadius(ratio) *
-          random.getBetween(0.12, 0.26) *
+          random.getNumberInRange(0.12, 0.26) *
           (1 - 0.35 * Math.abs(offset)) +
         8;
       const color =
-        PEBBLE_COLORS[Math.floor(random.getBetween(0, PEBBLE_COLORS.length))];
+        PEBBLE_COLORS[
+          Math.floor(random.getNumberInRange(0, PEBBLE_COLORS.length))
+        ];
       return drawPlate(
         createBlob(center, radius),
         darkenColor(color, 0.26 * (offset + 0.3) ** 2),

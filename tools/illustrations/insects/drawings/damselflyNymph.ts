@@ -1,3 +1,4 @@
+import { strokePath } from '../../shared/paths';
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
 import { drawFilament, drawHairs } from '../parts/limbs';
@@ -7,7 +8,6 @@ import {
   drawPatch,
   fadeLayers,
   mirrorLayers,
-  strokePath,
   transformLayers,
 } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';

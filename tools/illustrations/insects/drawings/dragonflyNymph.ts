@@ -1,8 +1,9 @@
+import { strokePath } from '../../shared/paths';
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
 import { drawFilament, drawTube } from '../parts/limbs';
 import { createRange, mirrorOutline, parsePoints } from '../parts/outline';
-import { drawLine, drawPatch, mirrorLayers, strokePath } from '../parts/paint';
+import { drawLine, drawPatch, mirrorLayers } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments, repeatAlongSpine } from '../parts/segments';
 import { createSpine } from '../parts/spine';

@@ -3,15 +3,11 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import type { Drawing } from '../drawing';
 import { createEllipse, createRange } from '../parts/outline';
-import {
-  clipLayers,
-  fillShape,
-  strokePath,
-  transformLayers,
-} from '../parts/paint';
+import { clipLayers, fillShape, transformLayers } from '../parts/paint';
 
 /** Draws a translucent sphere with a yolk spot and oil droplets. */
 function drawEgg(
@@ -24,8 +20,8 @@ function drawEgg(
   const random = createRandom(center.join());
   const droplets = createRange(16, 0, 340).map((angle) => {
     const droplet = createEllipse(
-      offsetPoint(yolk, angle, random.getBetween(20, 44)),
-      random.getBetween(2, 6)
+      offsetPoint(yolk, angle, random.getNumberInRange(20, 44)),
+      random.getNumberInRange(2, 6)
     );
     return (
       fillShape(droplet, '#FFD27A', 0.5) +

@@ -1,14 +1,10 @@
 import { createOutlinePath } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import type { Drawing } from '../drawing';
 import { drawLegs } from '../parts/legs';
 import { drawFilament } from '../parts/limbs';
 import { createRange, parsePoints } from '../parts/outline';
-import {
-  drawLine,
-  drawPatch,
-  strokePath,
-  transformLayers,
-} from '../parts/paint';
+import { drawLine, drawPatch, transformLayers } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments } from '../parts/segments';
 import { createSpine, getRoundedOutline, getStrip } from '../parts/spine';

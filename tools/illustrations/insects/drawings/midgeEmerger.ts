@@ -1,7 +1,8 @@
+import { strokePath } from '../../shared/paths';
 import type { Drawing } from '../drawing';
 import { drawHairs, drawTube } from '../parts/limbs';
 import { parsePoints } from '../parts/outline';
-import { drawLine, fadeLayers, strokePath } from '../parts/paint';
+import { drawLine, fadeLayers } from '../parts/paint';
 import { drawEye, drawPlate } from '../parts/plate';
 import { drawSegments } from '../parts/segments';
 import { createSpine } from '../parts/spine';

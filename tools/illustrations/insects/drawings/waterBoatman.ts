@@ -19,7 +19,12 @@ function drawBarring(fromX: number, toX: number, count: number): string {
         const points = createRange(5, startY, startY + 32).map(
           (y) => `${x + random.getJitter(3.2)},${y}`
         );
-        return drawLine(points.join(' '), DARK, random.getBetween(4, 7), 0.85);
+        return drawLine(
+          points.join(' '),
+          DARK,
+          random.getNumberInRange(4, 7),
+          0.85
+        );
       })
     )
     .join('');

@@ -4,9 +4,9 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { drawTube, type LimbStyle } from './limbs';
 import { createRange, parsePoints, parseTuples } from './outline';
-import { strokePath } from './paint';
 import { createSpine } from './spine';
 
 /** Radius multipliers along one leg segment. */

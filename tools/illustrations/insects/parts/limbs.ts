@@ -1,8 +1,9 @@
 import { darkenColor } from '../../shared/color';
 import { createOutlinePath, offsetPoint } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { createRange } from './outline';
-import { clipLayers, fillShape, strokePath } from './paint';
+import { clipLayers, fillShape } from './paint';
 import { createSpine, getRoundedOutline, getStrip, type Spine } from './spine';
 
 export interface LimbStyle {
@@ -28,10 +29,11 @@ export function drawHairs(
   ).flatMap((ratio) =>
     [-1, 1].map((side) => {
       const root = spine.getPoint(ratio, side);
-      const angle = spine.getAngle(ratio) + side * random.getBetween(38, 60);
+      const angle =
+        spine.getAngle(ratio) + side * random.getNumberInRange(38, 60);
       const length =
         hairLength *
-        random.getBetween(0.6, 1) *
+        random.getNumberInRange(0.6, 1) *
         (0.4 + 0.6 * Math.sin(ratio * Math.PI));
       return `M${root}Q${offsetPoint(root, angle + side * 14, length / 2)} ${offsetPoint(root, angle, length)}`;
     })

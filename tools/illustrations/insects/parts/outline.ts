@@ -38,10 +38,6 @@ export function createEllipse(
     ]);
 }
 
-export function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
-}
-
 export interface Bounds {
   left: number;
   top: number;

@@ -5,6 +5,7 @@ import {
   createOutlinePath,
   type Point,
 } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { parsePoints } from './outline';
 
 /** Returns an SVG element ID that depends only on `content`. */
@@ -17,16 +18,7 @@ export function fillShape(
   paint: string,
   opacity = 1
 ): string {
-  return `<path d="${createOutlinePath(outline)}" fill="${paint}" fill-opacity="${opacity}"/>`;
-}
-
-export function strokePath(
-  pathData: string,
-  paint: string,
-  width: number,
-  opacity = 1
-): string {
-  return `<path d="${pathData}" fill="none" stroke="${paint}" stroke-width="${width}" stroke-opacity="${opacity}" stroke-linecap="round" stroke-linejoin="round"/>`;
+  return fillPath(createOutlinePath(outline), paint, opacity);
 }
 
 /** Strokes a smooth curve through `points`, given as `"x,y x,y"`. */

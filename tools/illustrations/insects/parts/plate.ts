@@ -1,8 +1,9 @@
 import { darkenColor, lightenColor } from '../../shared/color';
 import { createOutlinePath, type Point } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { createEllipse, createRange, getBounds } from './outline';
-import { clipLayers, fillShape, strokePath, transformLayers } from './paint';
+import { clipLayers, fillShape, transformLayers } from './paint';
 
 const AREA_PER_SPECKLE = 70;
 
@@ -18,9 +19,9 @@ export function drawSpeckles(outline: Point[], color: string): string {
   const { left, top, width, height } = getBounds(outline);
   const random = createRandom(outline.join());
   return Array.from({ length: (width * height) / AREA_PER_SPECKLE }, () => {
-    const x = left + random.getBetween(0, width);
-    const y = top + random.getBetween(0, height);
-    return `<circle cx="${x}" cy="${y}" r="${random.getBetween(0.4, 1.3)}" fill="${color}" fill-opacity="${random.getBetween(0.05, 0.3)}"/>`;
+    const x = left + random.getNumberInRange(0, width);
+    const y = top + random.getNumberInRange(0, height);
+    return `<circle cx="${x}" cy="${y}" r="${random.getNumberInRange(0.4, 1.3)}" fill="${color}" fill-opacity="${random.getNumberInRange(0.05, 0.3)}"/>`;
   }).join('');
 }
 

@@ -5,13 +5,13 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { createRange } from './outline';
 import {
   clipLayers,
   createElementId,
   fillShape,
-  strokePath,
   transformLayers,
 } from './paint';
 import { drawSpeckles } from './plate';

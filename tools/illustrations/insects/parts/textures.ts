@@ -1,7 +1,8 @@
 import { offsetPoint, type Point } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { createRange, getBounds, parsePoints } from './outline';
-import { fillShape, strokePath } from './paint';
+import { fillShape } from './paint';
 
 /** Returns an irregular rounded outline of about `radius` around `center`. */
 export function createBlob(center: Point, radius: number): Point[] {
@@ -10,7 +11,7 @@ export function createBlob(center: Point, radius: number): Point[] {
     offsetPoint(
       center,
       angle + random.getJitter(16),
-      radius * random.getBetween(0.72, 1.2)
+      radius * random.getNumberInRange(0.72, 1.2)
     )
   );
 }
@@ -26,13 +27,13 @@ export function drawMottling(
   const random = createRandom(corners + color);
   return Array.from({ length: count }, () => {
     const center: Point = [
-      left + random.getBetween(0, width),
-      top + random.getBetween(0, height),
+      left + random.getNumberInRange(0, width),
+      top + random.getNumberInRange(0, height),
     ];
     return fillShape(
-      createBlob(center, maxRadius * random.getBetween(0.3, 1)),
+      createBlob(center, maxRadius * random.getNumberInRange(0.3, 1)),
       color,
-      random.getBetween(0.12, 0.5)
+      random.getNumberInRange(0.12, 0.5)
     );
   }).join('');
 }
@@ -48,7 +49,7 @@ export function drawTuft(
   const pathData = createRange(15, -42, 42)
     .map(
       (spread) =>
-        `M${root}Q${offsetPoint(root, angleDegrees + spread * 0.4, length * 0.5)} ${offsetPoint(root, angleDegrees + spread, length * random.getBetween(0.7, 1))}`
+        `M${root}Q${offsetPoint(root, angleDegrees + spread * 0.4, length * 0.5)} ${offsetPoint(root, angleDegrees + spread, length * random.getNumberInRange(0.7, 1))}`
     )
     .join('');
   return (

@@ -1,6 +1,10 @@
-import { interpolatePoint, type Point } from '../../shared/geometry';
+import {
+  getDistance,
+  interpolatePoint,
+  type Point,
+} from '../../shared/geometry';
 import { createRandom } from '../../shared/random';
-import { createRange, getDistance } from './outline';
+import { createRange } from './outline';
 import { createSpine } from './spine';
 
 export const VEIN_SAMPLE_COUNT = 70;
@@ -78,9 +82,9 @@ export function getCrossveins(
     (spacing * vein.length) / getDistance(vein[0], vein[vein.length - 1]);
   let pathData = '';
   for (
-    let position = 12 + random.getBetween(0, step);
+    let position = 12 + random.getNumberInRange(0, step);
     position < vein.length;
-    position += step * random.getBetween(0.7, 1.3)
+    position += step * random.getNumberInRange(0.7, 1.3)
   ) {
     const start = vein[Math.floor(position)];
     pathData += `M${start}L${neighbor[findNearestIndex(neighbor, start)]}`;

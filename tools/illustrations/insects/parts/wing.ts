@@ -3,8 +3,9 @@ import {
   createOutlinePath,
   type Point,
 } from '../../shared/geometry';
+import { strokePath } from '../../shared/paths';
 import { createRange } from './outline';
-import { clipLayers, fillShape, strokePath } from './paint';
+import { clipLayers, fillShape } from './paint';
 import { createSpine } from './spine';
 import {
   createVeins,

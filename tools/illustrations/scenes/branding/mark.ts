@@ -1,11 +1,6 @@
+import { fillPath, strokePath } from '../../shared/paths';
 import { clipDrawing } from '../effects';
-import {
-  createEllipsePath,
-  drawCircle,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../svg';
+import { createEllipsePath, drawCircle, positionDrawing } from '../svg';
 
 const WING =
   'M132,-42C200,-150 160,-330 30,-402C-30,-432 -96,-340 -94,-250C-92,-150 -10,-90 52,-26Q92,-48 132,-42Z';

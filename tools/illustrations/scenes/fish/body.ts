@@ -6,6 +6,7 @@ import {
 import { scaleLinear } from 'd3-scale';
 
 import { interpolateNumber, type Point } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import type { Random } from '../../shared/random';
 import { blurDrawing } from '../effects';
 import { PALETTE } from '../palette';
@@ -14,8 +15,6 @@ import {
   createPolylinePath,
   createSeries,
   drawSeries,
-  fillPath,
-  strokePath,
 } from '../svg';
 import type { Anatomy, GetBodyPoint, Range } from './types';
 
@@ -92,7 +91,7 @@ export function drawScales(
         const end = getBodyPoint(x, level + halfHeight);
         const path = createArcPath(start, control, end);
         return (
-          fillPath(path, PALETTE.white, random.getBetween(0, 0.2)) +
+          fillPath(path, PALETTE.white, random.getNumberInRange(0, 0.2)) +
           strokePath(path, PALETTE.ink, 0.8, scaleSize / 85)
         );
       }

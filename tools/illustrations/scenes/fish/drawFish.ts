@@ -1,7 +1,8 @@
 import { darkenColor } from '../../shared/color';
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { clipDrawing, featherDrawing } from '../effects';
-import { mapPathPoints, strokePath } from '../svg';
+import { mapPathPoints } from '../svg';
 import {
   createBandPath,
   createBodyMapping,

@@ -2,6 +2,7 @@ import { interpolateBasis } from 'd3-interpolate';
 
 import { darkenColor, lightenColor } from '../../shared/color';
 import { interpolatePoint, type Point } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { blurDrawing, clipDrawing } from '../effects';
 import { PALETTE } from '../palette';
@@ -10,8 +11,6 @@ import {
   createSeries,
   drawCircle,
   drawSeries,
-  fillPath,
-  strokePath,
 } from '../svg';
 import { getBodyRange } from './body';
 import type { Fin, GetBodyPoint, Species } from './types';
@@ -41,7 +40,7 @@ function drawFinSpots(
               edge[index],
               0.36 + rowRatio * 0.48 + random.getJitter(0.09)
             ),
-            random.getBetween(1.6, 2.8),
+            random.getNumberInRange(1.6, 2.8),
             color,
             0.85
           )

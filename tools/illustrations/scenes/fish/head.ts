@@ -5,9 +5,10 @@ import {
   interpolatePoint,
   type Point,
 } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { blurDrawing } from '../effects';
 import { PALETTE } from '../palette';
-import { drawCircle, fillPath, strokePath } from '../svg';
+import { drawCircle } from '../svg';
 import { getBodyRange } from './body';
 import type { GetBodyPoint, Species } from './types';
 

@@ -5,14 +5,9 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { blurDrawing } from '../effects';
-import {
-  createSeries,
-  drawCircle,
-  drawSeries,
-  fillPath,
-  strokePath,
-} from '../svg';
+import { createSeries, drawCircle, drawSeries } from '../svg';
 import type { Marking, Range } from './types';
 
 export const SPOT_COLOR = '#20231C';
@@ -37,8 +32,8 @@ export function createSpots(
     const centers: Point[] = [];
     return drawSeries(count, () => {
       const center = getBodyPoint(
-        random.getBetween(...x),
-        random.getBetween(...level)
+        random.getNumberInRange(...x),
+        random.getNumberInRange(...level)
       );
       if (
         centers.some(
@@ -48,9 +43,13 @@ export function createSpots(
       )
         return '';
       centers.push(center);
-      const size = radius * random.getBetween(0.6, 1.2);
+      const size = radius * random.getNumberInRange(0.6, 1.2);
       const outline = createSeries(6, (_, index) =>
-        offsetPoint(center, index * 60, size * random.getBetween(0.8, 1.2))
+        offsetPoint(
+          center,
+          index * 60,
+          size * random.getNumberInRange(0.8, 1.2)
+        )
       );
       const halo = haloColor
         ? drawCircle(center, size + 3, haloColor, 0.6)
@@ -95,7 +94,7 @@ export function createBars(
       return strokePath(
         createCurvePath(points),
         color,
-        width * random.getBetween(0.75, 1.15),
+        width * random.getNumberInRange(0.75, 1.15),
         0.5
       );
     });

@@ -1,11 +1,6 @@
+import { fillPath, strokePath } from '../../shared/paths';
 import { PALETTE } from '../palette';
-import {
-  createEllipsePath,
-  drawCircle,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../svg';
+import { createEllipsePath, drawCircle, positionDrawing } from '../svg';
 
 const SILHOUETTE_PATHS = {
   legs: 'M-58,0C-52,-36 -44,-64 -40,-92Q-42,-112 -32,-134H32Q40,-104 44,-78Q56,-40 52,0H14Q12,-34 -2,-62Q-14,-32 -20,0Z',

@@ -1,3 +1,4 @@
+import { fillPath, strokePath } from '../../shared/paths';
 import { drawGlow, fillGradient } from '../effects';
 import { BROWN_TROUT } from '../fish/brownTrout';
 import { drawBentFish } from '../fish/drawFish';
@@ -12,13 +13,7 @@ import {
   drawRiseRings,
   drawStone,
 } from '../parts/water';
-import {
-  createRectanglePath,
-  drawSeries,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../svg';
+import { createRectanglePath, drawSeries, positionDrawing } from '../svg';
 
 const SURFACE = `M0,262q98,-14 195,0${'t195,0'.repeat(5)}`;
 const SUN_X = 830;

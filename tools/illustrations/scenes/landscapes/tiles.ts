@@ -1,4 +1,5 @@
 import { darkenColor, lightenColor } from '../../shared/color';
+import { strokePath } from '../../shared/paths';
 import { addShadow, clipDrawing } from '../effects';
 import { PALETTE } from '../palette';
 import { drawPin, drawTopographicMap } from '../parts/map';
@@ -7,7 +8,6 @@ import {
   drawRectangle,
   drawSeries,
   positionDrawing,
-  strokePath,
 } from '../svg';
 
 const LOOP =

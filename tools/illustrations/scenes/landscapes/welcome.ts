@@ -1,3 +1,4 @@
+import { fillPath } from '../../shared/paths';
 import { blurDrawing, drawGlow, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawGrass, drawPineRow } from '../parts/plants';
@@ -8,7 +9,6 @@ import {
   createEllipsePath,
   createRectanglePath,
   drawSeries,
-  fillPath,
   positionDrawing,
 } from '../svg';
 import { drawAngler } from './angler';

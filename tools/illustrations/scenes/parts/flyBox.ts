@@ -1,4 +1,5 @@
 import { offsetPoint } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { addShadow } from '../effects';
 import { PALETTE } from '../palette';
 import {
@@ -6,9 +7,7 @@ import {
   drawCircle,
   drawRectangle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 
 const BODY_COLORS = [

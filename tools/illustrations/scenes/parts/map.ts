@@ -3,6 +3,7 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { fillGradient } from '../effects';
 import { PALETTE } from '../palette';
@@ -12,9 +13,7 @@ import {
   drawCircle,
   drawRectangle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 
 const RIVER =
@@ -24,7 +23,9 @@ const PIN =
 
 function drawContours([x, y]: Point, radius: number): string {
   const random = createRandom(`${x},${y}`);
-  const radiusRatios = createSeries(10, () => random.getBetween(0.78, 1.1));
+  const radiusRatios = createSeries(10, () =>
+    random.getNumberInRange(0.78, 1.1)
+  );
   return drawSeries(6, (ratio) => {
     const contour = createOutlinePath(
       radiusRatios.map((radiusRatio, index) => {

@@ -1,3 +1,4 @@
+import { fillPath, strokePath } from '../../shared/paths';
 import { clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import {
@@ -5,9 +6,7 @@ import {
   createEllipsePath,
   drawCircle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 
 const WING =

@@ -1,6 +1,7 @@
 import { interpolatePoint, type Point } from '../../shared/geometry';
+import { fillPath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
-import { createPolylinePath, createSeries, drawSeries, fillPath } from '../svg';
+import { createPolylinePath, createSeries, drawSeries } from '../svg';
 
 function drawPine([x, y]: Point, height: number, color: string): string {
   const random = createRandom(`${x},${y}`);
@@ -11,7 +12,7 @@ function drawPine([x, y]: Point, height: number, color: string): string {
         direction *
         height *
         (0.03 + ratio * 0.18) *
-        random.getBetween(0.8, 1.15);
+        random.getNumberInRange(0.8, 1.15);
       const tierY = y - height * (0.88 - ratio * 0.78 + random.getJitter(0.01));
       return [
         [x + reach * 0.7, tierY - height * 0.018],
@@ -46,7 +47,7 @@ export function drawPineRow(
     const [x, y] = interpolatePoint(start, end, ratio);
     return drawPine(
       [x + random.getJitter(maxHeight / 12), y],
-      maxHeight * (1 - ratio * 0.6) * random.getBetween(0.65, 1),
+      maxHeight * (1 - ratio * 0.6) * random.getNumberInRange(0.65, 1),
       color
     );
   });
@@ -64,7 +65,7 @@ export function drawGrass(
     const baseX = x + (ratio - 0.5) * height * 0.25;
     const tipX =
       baseX + (ratio - 0.5 + leanRatio + random.getJitter(0.15)) * height * 0.7;
-    const bladeHeight = height * random.getBetween(0.55, 1);
+    const bladeHeight = height * random.getNumberInRange(0.55, 1);
     const controlY = y - bladeHeight * 0.7;
     return fillPath(
       `M${baseX - halfWidth},${y}Q${baseX - halfWidth},${controlY} ${tipX},${y - bladeHeight}Q${baseX + halfWidth},${controlY} ${baseX + halfWidth},${y}Z`,

@@ -1,7 +1,8 @@
 import type { Point } from '../../shared/geometry';
+import { fillPath } from '../../shared/paths';
 import { drawGlow } from '../effects';
 import { PALETTE } from '../palette';
-import { drawCircle, fillPath, positionDrawing } from '../svg';
+import { drawCircle, positionDrawing } from '../svg';
 
 export function drawSun(center: Point, radius: number): string {
   return [

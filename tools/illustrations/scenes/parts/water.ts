@@ -4,6 +4,7 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { fillGradient } from '../effects';
 import { PALETTE } from '../palette';
@@ -13,9 +14,7 @@ import {
   createSeries,
   drawCircle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 
 export function drawRiseRings(
@@ -44,12 +43,16 @@ export function drawRipples(
   const [x, y, width, height] = bounds;
   const random = createRandom(bounds.join());
   return drawSeries(count, (ratio) => {
-    const center: Point = [x + random.getBetween(0, width), y + ratio * height];
-    const radius = maxLength * random.getBetween(0.2, 0.5) * (0.5 + ratio / 2);
+    const center: Point = [
+      x + random.getNumberInRange(0, width),
+      y + ratio * height,
+    ];
+    const radius =
+      maxLength * random.getNumberInRange(0.2, 0.5) * (0.5 + ratio / 2);
     return fillPath(
       createEllipsePath(center, radius, 1.2 + ratio * 1.4),
       color,
-      random.getBetween(0.3, 0.75)
+      random.getNumberInRange(0.3, 0.75)
     );
   });
 }
@@ -64,7 +67,7 @@ export function drawStone(
     const [offsetX, offsetY] = offsetPoint(
       [0, 0],
       index * 51 + random.getJitter(12),
-      radius * random.getBetween(0.88, 1.1)
+      radius * random.getNumberInRange(0.88, 1.1)
     );
     return [x + offsetX, y + offsetY * 0.66];
   });
@@ -94,8 +97,11 @@ export function drawBubbles(bounds: Bounds, count: number): string {
   const random = createRandom(bounds.join());
   return drawSeries(count, () =>
     drawBubble(
-      [x + random.getBetween(0, width), y + random.getBetween(0, height)],
-      random.getBetween(2, 7)
+      [
+        x + random.getNumberInRange(0, width),
+        y + random.getNumberInRange(0, height),
+      ],
+      random.getNumberInRange(2, 7)
     )
   );
 }
@@ -111,8 +117,8 @@ export function drawSpray(radius: number, count: number): string {
     );
     return positionDrawing(
       droplet,
-      offsetPoint([0, 0], angle, radius * random.getBetween(0.68, 1)),
-      random.getBetween(0.5, 1.2),
+      offsetPoint([0, 0], angle, radius * random.getNumberInRange(0.68, 1)),
+      random.getNumberInRange(0.5, 1.2),
       angle
     );
   });
@@ -126,7 +132,7 @@ export function drawSplash(height: number): string {
     const baseX = side * 62;
     const tipX = side * 150;
     const tipY =
-      -height * (1 - side ** 2 * 0.5) * random.getBetween(0.75, 1.05);
+      -height * (1 - side ** 2 * 0.5) * random.getNumberInRange(0.75, 1.05);
     const path = `M${baseX - 26},4Q${baseX + side * 14 - 12},${tipY * 0.6} ${tipX},${tipY}Q${baseX + side * 14 + 12},${tipY * 0.6} ${baseX + 26},4Z`;
     return fillGradient(
       path,
@@ -138,7 +144,7 @@ export function drawSplash(height: number): string {
   const foam = drawSeries(26, (ratio) =>
     drawCircle(
       [ratio * 190 - 95, 4 + random.getJitter(5)],
-      random.getBetween(5, 12),
+      random.getNumberInRange(5, 12),
       PALETTE.white
     )
   );

@@ -1,4 +1,5 @@
 import type { Point } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { BROWN_TROUT } from '../fish/brownTrout';
 import { drawBentFish } from '../fish/drawFish';
 import { PALETTE } from '../palette';
@@ -10,12 +11,7 @@ import {
   drawSplash,
   drawSpray,
 } from '../parts/water';
-import {
-  createEllipsePath,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../svg';
+import { createEllipsePath, positionDrawing } from '../svg';
 import { drawRiverSection, SURFACE_Y } from './riverSection';
 
 const FLAT_SURFACE = `M0,${SURFACE_Y}H600`;

@@ -1,10 +1,11 @@
 import { mixColors } from '../../shared/color';
+import { fillPath, strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawGrass, drawPineRow } from '../parts/plants';
 import { drawStone } from '../parts/water';
-import { createRectanglePath, drawSeries, fillPath, strokePath } from '../svg';
+import { createRectanglePath, drawSeries } from '../svg';
 
 export const SURFACE_Y = 234;
 
@@ -16,15 +17,15 @@ function drawRiverbed(): string {
     drawSeries(15, (ratio) =>
       drawStone(
         [ratio * 600, 460 + random.getJitter(6)],
-        random.getBetween(20, 32),
+        random.getNumberInRange(20, 32),
         '#27587A'
       )
     ),
     drawSeries(11, (ratio) =>
       drawStone(
         [ratio * 600, 480 + random.getJitter(5)],
-        random.getBetween(28, 42),
-        mixColors('#173F5A', '#4F7080', random.getBetween(0, 1))
+        random.getNumberInRange(28, 42),
+        mixColors('#173F5A', '#4F7080', random.getNumberInRange(0, 1))
       )
     ),
   ].join('');

@@ -1,9 +1,10 @@
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { PALETTE } from '../palette';
 import { drawGrass, drawPineRow } from '../parts/plants';
 import { drawHill } from '../parts/terrain';
 import { drawStone } from '../parts/water';
-import { drawSeries, strokePath } from '../svg';
+import { drawSeries } from '../svg';
 import { drawVignette } from './vignette';
 
 const STONE_COLORS = ['#8FA9B5', '#B9B39C', '#7595A5', '#A4B5AC', '#C2AC8C'];
@@ -35,7 +36,7 @@ export function drawTableBackground(): string {
       strokePath(
         `M0,${40 + ratio * 380}q150,${random.getJitter(16)} 300,0t300,0`,
         PALETTE.wood,
-        random.getBetween(1, 3),
+        random.getNumberInRange(1, 3),
         0.14
       )
     ),
@@ -47,13 +48,15 @@ export function drawStoneBed(topY: number, rowCount: number): string {
   return drawSeries(rowCount, (_, rowIndex) =>
     drawSeries(9, (ratio) => {
       const color =
-        STONE_COLORS[Math.floor(random.getBetween(0, STONE_COLORS.length))];
+        STONE_COLORS[
+          Math.floor(random.getNumberInRange(0, STONE_COLORS.length))
+        ];
       return drawStone(
         [
           ratio * 580 + (rowIndex % 2) * 36 + random.getJitter(8),
           topY + rowIndex * 42 + random.getJitter(8),
         ],
-        random.getBetween(24, 41),
+        random.getNumberInRange(24, 41),
         color
       );
     })

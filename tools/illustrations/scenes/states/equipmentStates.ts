@@ -1,3 +1,4 @@
+import { fillPath, strokePath } from '../../shared/paths';
 import { addShadow, clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawMayfly } from '../parts/mayfly';
@@ -8,9 +9,7 @@ import {
   drawCircle,
   drawRectangle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 import { drawMeadowBackground, drawStoneBed } from './backgrounds';
 import { drawVignette } from './vignette';

@@ -3,12 +3,13 @@ import {
   offsetPoint,
   type Point,
 } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { PALETTE } from '../palette';
 import { drawDryFly } from '../parts/flyBox';
 import { drawPineRow } from '../parts/plants';
 import { drawCloud } from '../parts/sky';
-import { createSeries, fillPath, positionDrawing, strokePath } from '../svg';
+import { createSeries, positionDrawing } from '../svg';
 import { drawVignette } from './vignette';
 
 const BRANCH =
@@ -47,7 +48,7 @@ export function drawError(): string {
     offsetPoint(
       [304 + random.getJitter(22), 186 + random.getJitter(12)],
       130 + index * 87,
-      random.getBetween(28, 58)
+      random.getNumberInRange(28, 58)
     )
   );
   const points: Point[] = [

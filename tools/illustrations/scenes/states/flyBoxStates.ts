@@ -1,21 +1,16 @@
+import { strokePath } from '../../shared/paths';
 import { createRandom } from '../../shared/random';
 import { drawMark } from '../branding/mark';
 import { addShadow, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawDryFly, drawOpenFlyBox } from '../parts/flyBox';
-import {
-  drawCircle,
-  drawRectangle,
-  drawSeries,
-  positionDrawing,
-  strokePath,
-} from '../svg';
+import { drawCircle, drawRectangle, drawSeries, positionDrawing } from '../svg';
 import { drawTableBackground } from './backgrounds';
 
 function drawCodeCard(): string {
   const random = createRandom('code card');
   const modules = drawSeries(121, (_, index) =>
-    random.getBetween(0, 1) < 0.5
+    random.getNumberInRange(0, 1) < 0.5
       ? ''
       : drawRectangle(
           [(index % 11) * 6, Math.floor(index / 11) * 6, 6, 6],

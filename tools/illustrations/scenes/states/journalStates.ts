@@ -1,3 +1,4 @@
+import { fillPath, strokePath } from '../../shared/paths';
 import { addShadow, clipDrawing, dashStrokes } from '../effects';
 import { BROWN_TROUT } from '../fish/brownTrout';
 import { drawBentFish } from '../fish/drawFish';
@@ -7,14 +8,7 @@ import { drawPineRow } from '../parts/plants';
 import { drawCloud } from '../parts/sky';
 import { drawHill } from '../parts/terrain';
 import { drawRipples, drawRiseRings } from '../parts/water';
-import {
-  drawCircle,
-  drawRectangle,
-  drawSeries,
-  fillPath,
-  positionDrawing,
-  strokePath,
-} from '../svg';
+import { drawCircle, drawRectangle, drawSeries, positionDrawing } from '../svg';
 import { drawMeadowBackground } from './backgrounds';
 import { drawVignette } from './vignette';
 

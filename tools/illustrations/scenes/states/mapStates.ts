@@ -1,4 +1,5 @@
 import { offsetPoint } from '../../shared/geometry';
+import { fillPath, strokePath } from '../../shared/paths';
 import { addShadow, clipDrawing, dashStrokes, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawPin, drawTopographicMap } from '../parts/map';
@@ -8,9 +9,7 @@ import {
   drawCircle,
   drawRectangle,
   drawSeries,
-  fillPath,
   positionDrawing,
-  strokePath,
 } from '../svg';
 import { drawTableBackground } from './backgrounds';
 import { drawVignette } from './vignette';

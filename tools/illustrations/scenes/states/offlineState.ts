@@ -1,9 +1,10 @@
+import { strokePath } from '../../shared/paths';
 import { clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawPineRow } from '../parts/plants';
 import { drawHill } from '../parts/terrain';
 import { drawStone } from '../parts/water';
-import { drawRectangle, drawSeries, strokePath } from '../svg';
+import { drawRectangle, drawSeries } from '../svg';
 import { drawRiver } from './river';
 import { drawBadge, drawVignette } from './vignette';
 

@@ -1,8 +1,8 @@
+import { strokePath } from '../../shared/paths';
 import { clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { createRiverPath, type RiverStation } from '../parts/terrain';
 import { drawRipples } from '../parts/water';
-import { strokePath } from '../svg';
 
 export function drawRiver(stations: RiverStation[]): string {
   const river = createRiverPath(stations);

@@ -1,10 +1,10 @@
+import { strokePath } from '../../shared/paths';
 import { fillGradient } from '../effects';
 import { PALETTE } from '../palette';
 import { drawGrass, drawPineRow } from '../parts/plants';
 import { drawBirds, drawCloud, drawSun } from '../parts/sky';
 import { drawHill, drawMountains } from '../parts/terrain';
 import { drawRipples, drawRiseRings, drawStone } from '../parts/water';
-import { strokePath } from '../svg';
 import { drawRiver } from './river';
 import { drawBadge, drawVignette } from './vignette';
 

@@ -1,12 +1,8 @@
 import { createOutlinePath, type Point } from '../../shared/geometry';
+import { fillPath } from '../../shared/paths';
 import { addShadow, blurDrawing, clipDrawing, fillGradient } from '../effects';
 import { PALETTE } from '../palette';
-import {
-  createEllipsePath,
-  drawCircle,
-  fillPath,
-  positionDrawing,
-} from '../svg';
+import { createEllipsePath, drawCircle, positionDrawing } from '../svg';
 
 const OUTLINE = createOutlinePath([
   [36, 236],
