@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
+import { clamp } from '@/lib/domain/clamp';
 import type { PlaybackPosition } from '@/lib/learn/playback';
 
 interface Props extends PlaybackPosition {
@@ -18,7 +19,7 @@ export function StepCaption({
 }: Props): ReactElement {
   const title = `Step ${stepIndex + 1} of ${steps.length}`;
   const getFillPercent = (index: number): number =>
-    100 * Math.min(1, Math.max(0, stepIndex + progress - index));
+    100 * clamp(stepIndex + progress - index, 0, 1);
 
   return (
     <View

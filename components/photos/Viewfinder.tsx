@@ -7,6 +7,7 @@ import type { Action } from '@/components/ui/TextButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/hooks/useAppContext';
 import type { PhotoImport } from '@/hooks/usePhotoImport';
+import { clamp } from '@/lib/domain/clamp';
 import type { CameraHandle } from '@/lib/services/camera';
 import { BRAND_COLORS } from '@/lib/theme/tokens';
 
@@ -42,7 +43,7 @@ export function Viewfinder({
   const [zoom, setZoom] = useState(0);
 
   function changeZoom(delta: number): void {
-    setZoom((current) => Math.min(1, Math.max(0, current + delta)));
+    setZoom((current) => clamp(current + delta, 0, 1));
   }
 
   const pinch = Gesture.Pinch()

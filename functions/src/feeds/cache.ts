@@ -13,6 +13,8 @@ import {
   type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 
+import { clamp } from '@/lib/domain/clamp';
+
 import { firestore } from '../shared/firebase';
 import { FeedError } from './feedError';
 
@@ -78,8 +80,9 @@ async function loadEntry<Value>(
   } catch (error) {
     console.warn(`Cache entry ${reference.id} failed to load: ${error}`);
     const retryAfterMs = error instanceof FeedError ? error.retryAfterMs : 0;
-    const retryDelayMs = Math.min(
-      Math.max(retryAfterMs, MIN_RETRY_DELAY_MS),
+    const retryDelayMs = clamp(
+      retryAfterMs,
+      MIN_RETRY_DELAY_MS,
       MAX_RETRY_DELAY_MS
     );
     await reference.set({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { clamp } from '../clamp';
 import type { Position } from '../position';
 
 /** The most cells that one request can refresh or query. */
@@ -22,7 +23,7 @@ function wrapDegrees(degrees: number): number {
 }
 
 function getCellLatitude(lat: number): number {
-  return Math.min(Math.max(Math.floor(lat), -90), 89);
+  return clamp(Math.floor(lat), -90, 89);
 }
 
 /** Returns the southwest corner of the 1° cell that contains the position, such as `45_-112`. */

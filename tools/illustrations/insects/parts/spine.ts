@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/domain/clamp';
+
 import {
   interpolateNumber,
   offsetPoint,
@@ -48,7 +50,7 @@ export function createSpine(nodes: string): Spine {
   const length = distances[distances.length - 1];
 
   function getValue(values: number[], ratio: number): number {
-    const target = Math.min(Math.max(ratio, 0), 1) * length;
+    const target = clamp(ratio, 0, 1) * length;
     const end = Math.max(
       1,
       distances.findIndex((distance) => distance >= target)
