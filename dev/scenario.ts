@@ -12,6 +12,7 @@ import type { FakePurchaseOutcome } from './fakes/createFakeBilling';
 import type { FakeCameraState } from './fakes/createFakeCamera';
 import type { FakeLocationState } from './fakes/createFakeLocation';
 import type { LoginKind, TestUser } from './logins';
+import { postJson } from './postJson';
 
 /** The state in which a test, screenshot or benchmark launches the app. */
 export interface Scenario {
@@ -38,10 +39,9 @@ export async function requestTestUser(
   kind: LoginKind,
   profile: Partial<UserProfile> = {}
 ): Promise<TestUser> {
-  const response = await fetch(`${getMockServerUrl()}/users`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ kind, profile }),
+  const response = await postJson(`${getMockServerUrl()}/users`, {
+    kind,
+    profile,
   });
   return response.json();
 }

@@ -6,6 +6,8 @@ import type { Billing, PurchaseResult } from '@/lib/services/billing';
 import type { Clock } from '@/lib/services/clock';
 import { createBilling } from '@/lib/services/createBilling';
 
+import { postJson } from '../postJson';
+
 export type FakePurchaseOutcome = PurchaseResult['outcome'] | 'failed';
 
 async function createMockPurchase(
@@ -13,10 +15,9 @@ async function createMockPurchase(
   accountToken: string
 ): Promise<Receipt> {
   const response = await withTimeout(
-    fetch(`${mockServerUrl}/store-purchases`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ store: 'googlePlay', accountToken }),
+    postJson(`${mockServerUrl}/store-purchases`, {
+      store: 'googlePlay',
+      accountToken,
     })
   );
   return receiptSchema.parse(await response.json());

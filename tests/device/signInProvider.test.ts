@@ -1,9 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { decode } from 'jsonwebtoken';
 
 import { getFunctionsUrl } from '@/dev/config';
+import { computeSha256 } from '@/functions/src/shared/computeSha256';
 import { requestAuthorization } from '@/lib/auth/requestAuthorization';
 import { deviceSignInProvider } from '@/lib/services/device/deviceSignInProvider';
 import { submitSignInPage } from '@/tests/helpers/signInPage';
@@ -37,7 +38,5 @@ test('the Apple credential has the raw nonce whose hash is in the ID token', asy
   const { credential } = await requestAuthorization(services, 'apple');
 
   const { idToken, nonce: rawNonce } = credential.toJSON();
-  expect(decode(idToken).nonce).toBe(
-    createHash('sha256').update(rawNonce).digest('hex')
-  );
+  expect(decode(idToken).nonce).toBe(computeSha256(rawNonce));
 });

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { getFunctionsUrl } from '@/dev/config';
+import { computeSha256 } from '@/functions/src/shared/computeSha256';
 import { APP_REDIRECT_URI } from '@/lib/domain/signIn';
 
 import { submitSignInPage } from './signInPage';
@@ -16,7 +17,7 @@ export function createSignInQuery(provider) {
     code_challenge: createHash('sha256')
       .update(CODE_VERIFIER)
       .digest('base64url'),
-    nonce: createHash('sha256').update('rawNonce').digest('hex'),
+    nonce: computeSha256('rawNonce'),
   };
 }
 

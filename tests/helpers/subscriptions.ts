@@ -1,5 +1,6 @@
 import { getMockServerUrl } from '@/dev/config';
 import type { LoginKind } from '@/dev/logins';
+import { postJson } from '@/dev/postJson';
 import { requestTestUser } from '@/dev/scenario';
 import { createSubscriptionsApi } from '@/lib/api/subscriptions';
 import { systemClock } from '@/lib/services/clock';
@@ -7,11 +8,7 @@ import { systemClock } from '@/lib/services/clock';
 import { connectTestUser } from './sync/connectTestUser';
 
 async function postToMockServer(path: string, body = {}) {
-  const response = await fetch(`${getMockServerUrl()}${path}`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  });
+  const response = await postJson(`${getMockServerUrl()}${path}`, body);
   return response.json();
 }
 

@@ -1,7 +1,6 @@
 // Usage: npm run --silent admin:kit-codes -- --count 500 [--kit KIT_ID] > codes.txt
 // GCLOUD_PROJECT and GOOGLE_APPLICATION_CREDENTIALS select the Firebase project.
 // The database keeps only hashes, so the output is the only copy of the codes.
-import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
@@ -12,6 +11,8 @@ import {
 import { bundledCatalog } from '@/lib/catalog/bundledCatalog';
 import { RISEFORM_KIT_ID } from '@/lib/domain/catalog/kitLayout';
 import { formatKitCode } from '@/lib/domain/subscription/kitCode';
+
+import { parseOptions, reportCommandFailure } from './command';
 
 /** Keeps a batch within the size limit of one atomic Firestore write. */
 const MAX_CODE_COUNT = 5000;
@@ -28,18 +29,11 @@ const optionsSchema = z.object({
 });
 
 async function generateKitCodes(): Promise<void> {
-  const { values } = parseArgs({
-    options: { count: { type: 'string' }, kit: { type: 'string' } },
-  });
-  const options = optionsSchema.safeParse(values);
-  if (!options.success) throw new Error(z.prettifyError(options.error));
+  const options = parseOptions(optionsSchema);
 
-  const codes = Array.from({ length: options.data.count }, generateKitCode);
-  await saveKitCodes(codes, options.data.kit);
+  const codes = Array.from({ length: options.count }, generateKitCode);
+  await saveKitCodes(codes, options.kit);
   console.log(codes.map(formatKitCode).join('\n'));
 }
 
-generateKitCodes().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+generateKitCodes().catch(reportCommandFailure);

@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { computeSha256 } from '@/functions/src/shared/computeSha256';
 import { getAssetPath, getChunkPath, type Asset } from '@/lib/domain/asset';
 
 /** A Firestore document holds at most 1 MiB. */
@@ -14,7 +13,7 @@ export async function publishAsset(
   { isPaid }: Pick<Asset, 'isPaid'>
 ): Promise<string> {
   if (bytes.length === 0) throw new Error('bytes is empty');
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = computeSha256(bytes);
   const chunkCount = Math.ceil(bytes.length / CHUNK_BYTE_COUNT);
 
   for (let index = 0; index < chunkCount; index += 1) {

@@ -1,11 +1,12 @@
 // Usage: npm run admin:role -- --user EMAIL_OR_USER_ID --role guide|angler|admin
 // GCLOUD_PROJECT and GOOGLE_APPLICATION_CREDENTIALS select the Firebase project.
-import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
 import { assignRole, getUser } from '@/functions/src/roles/assignRole';
 import { userProfileSchema } from '@/lib/domain/user';
+
+import { parseOptions, reportCommandFailure } from './command';
 
 const optionsSchema = z.object({
   user: z.string('--user must be an email address or a user ID').trim().min(1),
@@ -17,18 +18,11 @@ const optionsSchema = z.object({
 });
 
 async function setRole(): Promise<void> {
-  const { values } = parseArgs({
-    options: { user: { type: 'string' }, role: { type: 'string' } },
-  });
-  const options = optionsSchema.safeParse(values);
-  if (!options.success) throw new Error(z.prettifyError(options.error));
+  const options = parseOptions(optionsSchema);
 
-  const { uid } = await getUser(options.data.user);
-  await assignRole(uid, options.data.role);
-  console.log(`User ${uid} has the ${options.data.role} role`);
+  const { uid } = await getUser(options.user);
+  await assignRole(uid, options.role);
+  console.log(`User ${uid} has the ${options.role} role`);
 }
 
-setRole().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+setRole().catch(reportCommandFailure);

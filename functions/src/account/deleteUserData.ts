@@ -1,6 +1,7 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 
 import { auth, firestore } from '../shared/firebase';
+import { usersCollection } from '../shared/users';
 import { revokeAppleAuthorization } from '../signIn/appleAuthorizations';
 
 /** The collections outside `users/{uid}` that hold a user's documents. */
@@ -39,7 +40,7 @@ async function deleteOwnedDocuments(userId: string): Promise<void> {
 export async function deleteUserData(userId: string): Promise<void> {
   await deleteAuthUser(userId);
   await deleteOwnedDocuments(userId);
-  await firestore.recursiveDelete(firestore.collection('users').doc(userId));
+  await firestore.recursiveDelete(usersCollection.doc(userId));
   // Last, so that an outage at Apple delays no other step.
   await revokeAppleAuthorization(userId);
 }

@@ -3,15 +3,14 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { firestore } from '../shared/firebase';
+import { requireIdToken } from '../shared/callable';
+import { deletedAccountsCollection } from '../shared/users';
 import { deleteUserData } from './deleteUserData';
 
 const DELETION_OPTIONS = {
   secrets: ['APPLE_SIGN_IN_PRIVATE_KEY'],
   timeoutSeconds: 540,
 };
-
-const deletionMarkers = firestore.collection('deletedAccounts');
 
 /**
  * Unlike `defineCallable`, accepts a deleted user, so a retry succeeds. The
@@ -20,25 +19,20 @@ const deletionMarkers = firestore.collection('deletedAccounts');
 export const deleteAccount = onCall(
   DELETION_OPTIONS,
   async ({ auth, data }) => {
-    if (!auth) {
-      throw new HttpsError(
-        'unauthenticated',
-        'The request has no valid ID token'
-      );
-    }
-    if (data?.userId !== auth.uid) {
+    const { uid } = requireIdToken(auth?.token);
+    if (data?.userId !== uid) {
       throw new HttpsError(
         'permission-denied',
-        `userId must be the caller's ID, ${auth.uid}`
+        `userId must be the caller's ID, ${uid}`
       );
     }
 
-    const marker = await deletionMarkers.doc(auth.uid).get();
+    const marker = await deletedAccountsCollection.doc(uid).get();
     if (marker.exists) return null;
 
     // The marker is written first: rules and functions refuse the user once it exists.
     await marker.ref.set({ cleanupDueAt: Date.now() + millisecondsInHour });
-    await deleteUserData(auth.uid);
+    await deleteUserData(uid);
     return null;
   }
 );
@@ -50,7 +44,7 @@ export const deleteAccount = onCall(
 export const finishAccountDeletions = onSchedule(
   { ...DELETION_OPTIONS, schedule: 'every 24 hours' },
   async () => {
-    const { docs: markers } = await deletionMarkers
+    const { docs: markers } = await deletedAccountsCollection
       .where('cleanupDueAt', '<=', Date.now())
       .get();
 

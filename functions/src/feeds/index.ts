@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import type { CallableFunction } from 'firebase-functions/https';
 import type { z } from 'zod';
 
@@ -26,11 +25,7 @@ function defineFeedCallable<Request, Response>(
   return defineCallable(
     requestSchema,
     async (request, { userId }) => {
-      await enforceRateLimit(userId, {
-        name,
-        maxCount: maxHourlyCount,
-        windowMs: millisecondsInHour,
-      });
+      await enforceRateLimit(userId, { name, maxHourlyCount });
       return handleRequest(parseFeedSettings(process.env), request, Date.now());
     },
     { secrets: ['USGS_API_KEY'], memory: '512MiB' }

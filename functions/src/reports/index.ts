@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
@@ -13,16 +12,8 @@ import { defineCallable } from '../shared/callable';
 import { enforceRateLimit } from '../shared/rateLimit';
 import { hasReport, saveReport, saveTombstone } from './reportDocuments';
 
-const POST_LIMIT = {
-  name: 'postReport',
-  maxCount: 20,
-  windowMs: millisecondsInHour,
-};
-const WITHDRAWAL_LIMIT = {
-  name: 'withdrawReport',
-  maxCount: 100,
-  windowMs: millisecondsInHour,
-};
+const POST_LIMIT = { name: 'postReport', maxHourlyCount: 20 };
+const WITHDRAWAL_LIMIT = { name: 'withdrawReport', maxHourlyCount: 100 };
 
 export const postReport = defineCallable(
   reportRequestSchema,

@@ -3,7 +3,8 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { UserProfile } from '@/lib/domain/user';
 
-import { auth, firestore } from '../shared/firebase';
+import { auth } from '../shared/firebase';
+import { usersCollection } from '../shared/users';
 
 export async function getUser(emailOrUserId: string): Promise<UserRecord> {
   try {
@@ -27,10 +28,7 @@ export async function assignRole(
   userId: string,
   role: UserProfile['role']
 ): Promise<void> {
-  await firestore
-    .collection('users')
-    .doc(userId)
-    .set({ role }, { merge: true });
+  await usersCollection.doc(userId).set({ role }, { merge: true });
   await auth.setCustomUserClaims(
     userId,
     role === 'angler' ? {} : { [role]: true }

@@ -1,6 +1,5 @@
 import path from 'node:path';
 
-import { millisecondsInHour } from 'date-fns/constants';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
@@ -14,11 +13,7 @@ import { assertSubscriber } from '../subscriptions/assertSubscriber';
 /** The build copies the app's model beside the bundle. */
 const MODEL_PATH = path.join(__dirname, 'classifier.tflite');
 
-const RATE_LIMIT: RateLimit = {
-  name: 'secondOpinion',
-  maxCount: 20,
-  windowMs: millisecondsInHour,
-};
+const RATE_LIMIT: RateLimit = { name: 'secondOpinion', maxHourlyCount: 20 };
 
 const requestSchema = z.object({ jpegBase64: z.base64().min(1) });
 

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { userProfileSchema, type UserProfile } from '@/lib/domain/user';
 
 import { firestore } from './firebase';
+import { readUserDocument } from './users';
 
 export interface Caller {
   userId: string;
@@ -17,24 +18,27 @@ export interface Caller {
   profile: UserProfile;
 }
 
-async function getCaller(token: DecodedIdToken | undefined): Promise<Caller> {
-  if (!token)
-    throw new HttpsError(
-      'unauthenticated',
-      'The request has no valid ID token'
-    );
+/** Throws `unauthenticated` unless the request has a verified ID `token`. */
+export function requireIdToken(
+  token: DecodedIdToken | undefined
+): DecodedIdToken {
+  if (token) return token;
+  throw new HttpsError('unauthenticated', 'The request has no valid ID token');
+}
 
-  const [user, deletionMarker] = await firestore.getAll(
-    firestore.collection('users').doc(token.uid),
-    firestore.collection('deletedAccounts').doc(token.uid)
-  );
-  if (deletionMarker.exists)
-    throw new HttpsError('permission-denied', `User ${token.uid} is deleted`);
-  return {
-    userId: token.uid,
-    token,
-    profile: userProfileSchema.parse(user.data() ?? {}),
-  };
+/** Throws `invalid-argument` unless `data` matches `requestSchema`. */
+export function parseRequest<Request>(
+  requestSchema: z.ZodType<Request>,
+  data: unknown
+): Request {
+  const request = requestSchema.safeParse(data);
+  if (request.success) return request.data;
+  throw new HttpsError('invalid-argument', z.prettifyError(request.error));
+}
+
+async function getCaller(token: DecodedIdToken): Promise<Caller> {
+  const user = await readUserDocument(firestore, token.uid);
+  return { userId: token.uid, token, profile: userProfileSchema.parse(user) };
 }
 
 /** Defines an endpoint for signed-in users whose account is not deleted. */
@@ -44,10 +48,7 @@ export function defineCallable<Request, Response>(
   options: CallableOptions = {}
 ): CallableFunction<unknown, Promise<Response>> {
   return onCall(options, async ({ auth, data }) => {
-    const caller = await getCaller(auth?.token);
-    const request = requestSchema.safeParse(data);
-    if (!request.success)
-      throw new HttpsError('invalid-argument', z.prettifyError(request.error));
-    return handleRequest(request.data, caller);
+    const caller = await getCaller(requireIdToken(auth?.token));
+    return handleRequest(parseRequest(requestSchema, data), caller);
   });
 }

@@ -1,17 +1,17 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { HttpsError } from 'firebase-functions/https';
 
 import { firestore } from './firebase';
 
 export interface RateLimit {
   name: string;
-  maxCount: number;
-  windowMs: number;
+  maxHourlyCount: number;
 }
 
-/** Counts one request by `userId`, and throws `resource-exhausted` beyond `maxCount` per window. */
+/** Counts one request by `userId`, and throws `resource-exhausted` beyond `maxHourlyCount`. */
 export async function enforceRateLimit(
   userId: string,
-  { name, maxCount, windowMs }: RateLimit
+  { name, maxHourlyCount }: RateLimit
 ): Promise<void> {
   const reference = firestore.doc(`users/${userId}/rateLimits/${name}`);
 
@@ -21,11 +21,11 @@ export async function enforceRateLimit(
     const { count, resetsAt } =
       stored && stored.resetsAt > now
         ? stored
-        : { count: 0, resetsAt: now + windowMs };
-    if (count >= maxCount) {
+        : { count: 0, resetsAt: now + millisecondsInHour };
+    if (count >= maxHourlyCount) {
       throw new HttpsError(
         'resource-exhausted',
-        `${name} allows ${maxCount} requests per ${windowMs} ms`
+        `${name} allows ${maxHourlyCount} requests per hour`
       );
     }
     transaction.set(reference, { count: count + 1, resetsAt });

@@ -1,5 +1,4 @@
 import {
-  HttpsError,
   onCall,
   onRequest,
   type HttpsFunction,
@@ -7,7 +6,7 @@ import {
 } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { defineCallable } from '../shared/callable';
+import { defineCallable, parseRequest } from '../shared/callable';
 import { storeAppleAuthorization } from './appleAuthorizations';
 import { fetchGoogleIdToken, googleGrantSchema } from './google';
 import { getAppUrl, getProviderUrl } from './redirects';
@@ -41,14 +40,11 @@ export const finishSignIn = defineRedirect(({ method, body, query }) =>
 export const exchangeGoogleCode = onCall(
   { secrets: ['GOOGLE_CLIENT_SECRET'] },
   async ({ data }) => {
-    const grant = googleGrantSchema.safeParse(data);
-    if (!grant.success) {
-      throw new HttpsError('invalid-argument', z.prettifyError(grant.error));
-    }
+    const grant = parseRequest(googleGrantSchema, data);
     const idToken = await fetchGoogleIdToken(
       getSignInSettings(),
       getGoogleClientSecret(),
-      grant.data
+      grant
     );
     return { idToken };
   }

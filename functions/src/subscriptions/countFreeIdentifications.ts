@@ -6,7 +6,7 @@ import {
 
 import { getMonthKey } from '@/lib/domain/subscription/usage';
 
-import { usersCollection } from './references';
+import { usersCollection } from '../shared/users';
 
 /** Longer than any calendar month in any time zone. */
 const LOOKBACK_MS = 33 * millisecondsInDay;

@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { HttpsError } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
@@ -17,16 +16,8 @@ import { refreshAllSubscriptions } from './refreshAllSubscriptions';
 import { updateStatus } from './updateProfile';
 
 const STORE_SECRETS = ['APP_STORE_PRIVATE_KEY', 'GOOGLE_PLAY_PRIVATE_KEY'];
-const REDEMPTION_LIMIT = {
-  name: 'redeemKit',
-  maxCount: 10,
-  windowMs: millisecondsInHour,
-};
-const VERIFICATION_LIMIT = {
-  name: 'verifyPurchase',
-  maxCount: 120,
-  windowMs: millisecondsInHour,
-};
+const REDEMPTION_LIMIT = { name: 'redeemKit', maxHourlyCount: 10 };
+const VERIFICATION_LIMIT = { name: 'verifyPurchase', maxHourlyCount: 120 };
 
 /** Fails when a store does, so that the device keeps its cached status and its grace. */
 export const getSubscriptionStatus = defineCallable(

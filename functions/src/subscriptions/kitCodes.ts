@@ -8,11 +8,8 @@ import {
 } from '@/lib/domain/subscription/kitCode';
 
 import { firestore } from '../shared/firebase';
-import {
-  getKitCodeReference,
-  getKitGrantsCollection,
-  usersCollection,
-} from './references';
+import { usersCollection } from '../shared/users';
+import { getKitCodeReference, getKitGrantsCollection } from './references';
 
 export function generateKitCode(): string {
   return Array.from(

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import type {
   CollectionReference,
   DocumentReference,
@@ -8,14 +6,11 @@ import type {
 
 import type { Receipt } from '@/lib/domain/subscription/status';
 
+import { computeSha256 } from '../shared/computeSha256';
 import { firestore } from '../shared/firebase';
+import { usersCollection } from '../shared/users';
 
-export const usersCollection = firestore.collection('users');
 export const subscriptionsCollection = firestore.collection('subscriptions');
-
-function computeSha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
 
 /** The document ID is the only trace of `code` in the database. */
 export function getKitCodeReference(code: string): DocumentReference {

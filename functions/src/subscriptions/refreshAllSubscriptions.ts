@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 
+import { usersCollection } from '../shared/users';
 import { recheckReceipts } from './checkReceipt';
-import { subscriptionsCollection, usersCollection } from './references';
+import { subscriptionsCollection } from './references';
 import { updateSubscriptionFields } from './updateProfile';
 
 const MAX_CONCURRENT_USER_COUNT = 10;

@@ -10,7 +10,8 @@ import { receiptSchema, type Receipt } from '@/lib/domain/subscription/status';
 import { instantSchema } from '@/lib/domain/time';
 
 import { firestore } from '../shared/firebase';
-import { getSubscriptionReference, usersCollection } from './references';
+import { usersCollection } from '../shared/users';
+import { getSubscriptionReference } from './references';
 import type { StoreSubscription } from './storeClient';
 
 /** Both stores stop retrying a failed payment within 60 days. */

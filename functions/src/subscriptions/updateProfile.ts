@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { DocumentData, Transaction } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import {
   deriveSubscription,
@@ -14,26 +13,9 @@ import { getMonthKey, getServerCount } from '@/lib/domain/subscription/usage';
 import { userProfileSchema } from '@/lib/domain/user';
 
 import { firestore } from '../shared/firebase';
+import { readUserDocument, usersCollection } from '../shared/users';
 import { countFreeIdentifications } from './countFreeIdentifications';
-import {
-  getKitGrantsCollection,
-  getSubscriptionsQuery,
-  usersCollection,
-} from './references';
-
-/** Throws for a deleted user, so that a request in flight cannot create the document again. */
-async function readUserDocument(
-  transaction: Transaction,
-  userId: string
-): Promise<DocumentData> {
-  const [user, deletionMarker] = await transaction.getAll(
-    usersCollection.doc(userId),
-    firestore.collection('deletedAccounts').doc(userId)
-  );
-  if (deletionMarker.exists)
-    throw new HttpsError('permission-denied', `User ${userId} is deleted`);
-  return user.data() ?? {};
-}
+import { getKitGrantsCollection, getSubscriptionsQuery } from './references';
 
 async function readSubscriptionFields(
   transaction: Transaction,

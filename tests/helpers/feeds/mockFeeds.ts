@@ -1,3 +1,4 @@
+import { postJson } from '@/dev/postJson';
 import type { FeedName, RequestCounts } from '@/dev/server/mocks/feeds/areas';
 import {
   FEEDS_MOCK_ENVIRONMENT,
@@ -12,20 +13,9 @@ export const MOCK_FEED_SETTINGS = parseFeedSettings(FEEDS_MOCK_ENVIRONMENT);
 
 const AREAS_URL = `${FEEDS_MOCK_URL}/areas`;
 
-async function postJson(url: string, body: object): Promise<Response> {
-  const response = await fetch(url, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
-  });
-  if (!response.ok)
-    throw new Error(`POST ${url} returned HTTP ${response.status}`);
-  return response;
-}
-
 /** Returns the center of a grid cell that has no stored data and that no other test uses. */
 export async function reserveTestArea(): Promise<Position> {
-  const response = await postJson(AREAS_URL, {});
+  const response = await postJson(AREAS_URL);
   const { south, west } = getCellBounds((await response.json()).cellId);
   return { lat: south + 0.5, lon: west + 0.5 };
 }

@@ -1,5 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
 import { createTestUser } from '@/dev/server/createTestUser';
 import { adminFirestore } from '@/dev/server/emulatorAdmin';
 import { callFunction } from '@/lib/api/client';
@@ -11,6 +9,7 @@ import {
   reserveTestArea,
   setFeedFailure,
 } from '@/tests/helpers/feeds/mockFeeds';
+import { setRequestCount } from '@/tests/helpers/setRequestCount';
 import { connectTestUser } from '@/tests/helpers/sync/connectTestUser';
 
 const MADISON_CELL_IDS = ['45_-112', '45_-113'];
@@ -23,12 +22,6 @@ const REQUEST = {
 
 let userId;
 let firebase;
-
-function setRequestCount(endpointName, count) {
-  return adminFirestore
-    .doc(`users/${userId}/rateLimits/${endpointName}`)
-    .set({ count, resetsAt: Date.now() + millisecondsInHour });
-}
 
 beforeEach(async () => {
   const user = await createTestUser('free');
@@ -76,7 +69,7 @@ describe('conditions', () => {
   );
 
   test('allows 600 requests in an hour and no more', async () => {
-    await setRequestCount('conditions', 599);
+    await setRequestCount(userId, 'conditions', 599);
     await fetchConditions(firebase.functions, REQUEST);
 
     await expect(
@@ -124,7 +117,7 @@ describe('flowStations', () => {
 
   test('a user over the rate limit still reads the stored stations', async () => {
     const { stations } = await loadFlowStations(firebase, MADISON_CELL_IDS);
-    await setRequestCount('flowStations', 240);
+    await setRequestCount(userId, 'flowStations', 240);
 
     expect(await loadFlowStations(firebase, MADISON_CELL_IDS)).toMatchObject({
       stations: { length: stations.length },

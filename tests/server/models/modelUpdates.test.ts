@@ -1,21 +1,13 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { initializeApp as initializeAdminApp } from 'firebase-admin/app';
-import { getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
-import { initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  getFirestore,
-} from 'firebase/firestore/lite';
-
-import { LOOPBACK_HOST, PORTS } from '@/dev/config';
 import { loadModelBytes } from '@/functions/src/secondOpinion/inference/nodeModelRuntime';
+import { computeSha256 } from '@/functions/src/shared/computeSha256';
 import { bundledManifest } from '@/lib/classifier/bundledManifest';
 import { getChunkPath } from '@/lib/domain/asset';
 import { getModelPath } from '@/lib/models/installedModel';
 import { loadClassifier } from '@/lib/models/loadClassifier';
 import { updateModel } from '@/lib/models/updateModel';
+import { connectEmptyProject } from '@/tests/helpers/connectEmptyProject';
 import { createMemoryFileStore } from '@/tests/helpers/memoryFileStore';
 import { createMemoryStorage } from '@/tests/helpers/memoryStorage';
 import { publishModelFiles } from '@/tools/admin/publishModelFiles';
@@ -33,12 +25,8 @@ let services;
 
 // Each test has its own project, so that no other suite downloads its model.
 beforeEach(() => {
-  const projectId = `demo-${randomUUID().slice(0, 8)}`;
-  adminFirestore = getAdminFirestore(
-    initializeAdminApp({ projectId }, projectId)
-  );
-  const firestore = getFirestore(initializeApp({ projectId }, projectId));
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore);
+  const project = connectEmptyProject();
+  adminFirestore = project.adminFirestore;
 
   const files = createMemoryFileStore();
   const readModel = async (uri) =>
@@ -47,7 +35,7 @@ beforeEach(() => {
       : files.readFile(uri.replace('file:///documents/', ''));
   services = {
     files,
-    firebase: { firestore },
+    firebase: { firestore: project.firestore },
     getBundledModelUri: async () => MODEL_PATH,
     modelRuntime: {
       loadModel: jest.fn(async (uri) =>
@@ -59,7 +47,7 @@ beforeEach(() => {
 });
 
 async function publishModel(bytes, changes = {}) {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
+  const sha256 = computeSha256(bytes);
   const manifest = {
     ...bundledManifest,
     version: bundledManifest.version + 1,

@@ -48,7 +48,7 @@ describe.each(COLLECTION_NAMES)('%s', (collection) => {
   it('denies deleting the document', () => assertFails(reference.delete()));
 
   describe.each([
-    ['another user', () => connectAs('stranger')],
+    ['another user', () => connectAs('other-user')],
     ['a signed-out client', connectSignedOut],
   ])('%s', (_, connect) => {
     it('cannot read', async () => {
@@ -78,7 +78,7 @@ describe('a new version of a record', () => {
     ['an older updatedAt', { updatedAt: SAMPLE_TIME - 1 }],
     ['the same updatedAt', { updatedAt: SAMPLE_TIME }],
     ['a client time in syncedAt', { syncedAt: new Date(SAMPLE_TIME) }],
-    ["another user's userId", { userId: 'stranger' }],
+    ["another user's userId", { userId: 'other-user' }],
     ["an id other than the document's", { id: 'other' }],
     ['content beside deletedAt', { deletedAt: SAMPLE_TIME }],
   ])('is denied with %s', (_, changes) =>

@@ -55,7 +55,7 @@ describe.each([
   );
 
   it.each([
-    ['another user', () => connectAs('stranger')],
+    ['another user', () => connectAs('other-user')],
     ['a signed-out client', connectSignedOut],
   ])('is closed to %s', async (_client, connect) => {
     await assertFails(connect().doc(profile.path).get());

@@ -2,6 +2,7 @@ import { createTestUser } from '@/dev/server/createTestUser';
 import { adminFirestore } from '@/dev/server/emulatorAdmin';
 import { requestSecondOpinion } from '@/lib/api/model';
 import { MAX_PHOTO_BYTE_COUNT } from '@/lib/domain/records/fields';
+import { setRequestCount } from '@/tests/helpers/setRequestCount';
 import { connectTestUser } from '@/tests/helpers/sync/connectTestUser';
 import { loadNymphPhoto } from '@/tests/helpers/testPhotos';
 
@@ -78,9 +79,7 @@ test.each(['free', 'expired'])('refuses a user who is %s', async (kind) => {
 
 test('refuses the 21st request in an hour', async () => {
   const user = await createTestUser('subscriber');
-  await adminFirestore
-    .doc(`users/${user.account.userId}/rateLimits/secondOpinion`)
-    .set({ count: 20, resetsAt: Date.now() + 3_600_000 });
+  await setRequestCount(user.account.userId, 'secondOpinion', 20);
 
   await expect(sendPhoto(user)).rejects.toMatchObject({
     code: 'functions/resource-exhausted',

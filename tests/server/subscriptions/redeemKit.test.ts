@@ -1,6 +1,4 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 
 import { millisecondsInDay } from 'date-fns/constants';
 
@@ -10,6 +8,7 @@ import {
 } from '@/functions/src/subscriptions/kitCodes';
 import { getKitCodeReference } from '@/functions/src/subscriptions/references';
 import { kitCodeSchema } from '@/lib/domain/subscription/kitCode';
+import { runNpmScript } from '@/tests/helpers/runNpmScript';
 import {
   connectUser,
   requestKitCode,
@@ -170,23 +169,18 @@ test('the stored document holds only a hash of the code', async () => {
 });
 
 describe('the admin command', () => {
-  const runCommand = (...options) =>
-    promisify(execFile)(
-      'npm',
-      ['run', '--silent', 'admin:kit-codes', '--', ...options],
-      { env: process.env }
-    );
-
   test('prints a batch of distinct codes that can be redeemed', async () => {
-    const codes = (await runCommand('--count', '5')).stdout.trim().split('\n');
+    const codes = (await runNpmScript('admin:kit-codes', '--count', '5')).stdout
+      .trim()
+      .split('\n');
 
     expect(new Set(codes).size).toBe(5);
     expect((await redeemCode(user, codes[4])).profile.subStatus).toBe('active');
   });
 
   test('names an invalid count', async () => {
-    await expect(runCommand('--count', '0')).rejects.toThrow(
-      '--count must be an integer from 1 to 5000'
-    );
+    await expect(
+      runNpmScript('admin:kit-codes', '--count', '0')
+    ).rejects.toThrow('--count must be an integer from 1 to 5000');
   });
 });

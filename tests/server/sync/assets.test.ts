@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -7,6 +7,7 @@ import { ZodError } from 'zod';
 
 import { createTestUser } from '@/dev/server/createTestUser';
 import { adminFirestore } from '@/dev/server/emulatorAdmin';
+import { computeSha256 } from '@/functions/src/shared/computeSha256';
 import { downloadAsset } from '@/lib/api/assets';
 import { getChunkPath } from '@/lib/domain/asset';
 import { connectTestUser } from '@/tests/helpers/sync/connectTestUser';
@@ -53,7 +54,7 @@ describe('an asset of two chunks', () => {
 
 describe('the video of a paid tutorial', () => {
   const video = randomBytes(100);
-  const sha256 = createHash('sha256').update(video).digest('hex');
+  const sha256 = computeSha256(video);
   const tutorial = { id: 'albright', mediaUrl: `asset:${sha256}`, free: false };
 
   let videoDirectory;

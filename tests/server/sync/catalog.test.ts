@@ -1,16 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import { initializeApp as initializeAdminApp } from 'firebase-admin/app';
-import { getFirestore as getAdminFirestore } from 'firebase-admin/firestore';
-import { initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  getFirestore,
-} from 'firebase/firestore/lite';
-
-import { LOOPBACK_HOST, PORTS } from '@/dev/config';
 import { bundledCatalog } from '@/lib/catalog/bundledCatalog';
 import { createCatalogStore } from '@/lib/store/catalogStore';
+import { connectEmptyProject } from '@/tests/helpers/connectEmptyProject';
 import { createMemoryStorage } from '@/tests/helpers/memoryStorage';
 import { publishCatalogDocuments } from '@/tools/admin/publishCatalogDocuments';
 
@@ -29,13 +19,12 @@ let store;
 
 // The catalog is global, so each test publishes to its own emulator project.
 beforeEach(() => {
-  const projectId = `demo-${randomUUID()}`;
-  adminFirestore = getAdminFirestore(
-    initializeAdminApp({ projectId }, projectId)
-  );
-  const firestore = getFirestore(initializeApp({ projectId }, projectId));
-  connectFirestoreEmulator(firestore, LOOPBACK_HOST, PORTS.firestore);
-  services = { firebase: { firestore }, storage: createMemoryStorage() };
+  const project = connectEmptyProject();
+  adminFirestore = project.adminFirestore;
+  services = {
+    firebase: { firestore: project.firestore },
+    storage: createMemoryStorage(),
+  };
   store = createCatalogStore(services);
 });
 afterEach(() => adminFirestore.terminate());

@@ -5,9 +5,11 @@ import {
 } from 'date-fns/constants';
 import { Router } from 'express';
 
+import { getBoundsCenter } from '@/lib/domain/map/bounds';
+
 import { sendFeedResponse } from './areas';
 import type { MockAirport } from './montanaSites';
-import { getCenter, listSitesInBounds, MOCK_AIRPORTS } from './sites';
+import { listSitesInBounds, MOCK_AIRPORTS } from './sites';
 import { getWeather, listSampleTimes } from './syntheticValues';
 
 const RETENTION_MS = 30 * millisecondsInDay;
@@ -55,7 +57,7 @@ export const metarRouter = Router().get(
     sendFeedResponse(
       response,
       'metar',
-      getCenter(bounds),
+      getBoundsCenter(bounds),
       rows.length > 0 ? rows : null
     );
   }

@@ -4,6 +4,7 @@ import {
   listCellIds,
   type Bounds,
 } from '@/lib/domain/feeds/gridCell';
+import { containsPosition } from '@/lib/domain/map/bounds';
 import type { Position } from '@/lib/domain/position';
 
 import {
@@ -99,13 +100,7 @@ export const MOCK_AIRPORTS = fillCoverage(MONTANA_AIRPORTS, generateAirports);
 
 export function listSitesInBounds<Site extends Position>(
   sites: Site[],
-  { south, west, north, east }: Bounds
+  bounds: Bounds
 ): Site[] {
-  return sites.filter(
-    ({ lat, lon }) => lat >= south && lat <= north && lon >= west && lon <= east
-  );
-}
-
-export function getCenter({ south, west, north, east }: Bounds): Position {
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+  return sites.filter((site) => containsPosition(bounds, site));
 }

@@ -3,10 +3,11 @@ import { Router } from 'express';
 
 import { PARAMETER_CODES } from '@/functions/src/feeds/usgs/query';
 import type { Bounds } from '@/lib/domain/feeds/gridCell';
+import { getBoundsCenter } from '@/lib/domain/map/bounds';
 
 import { sendFeedResponse } from './areas';
 import type { MockGauge } from './montanaSites';
-import { getCenter, listSitesInBounds, MOCK_GAUGES } from './sites';
+import { listSitesInBounds, MOCK_GAUGES } from './sites';
 import { getFlowCfs, getWaterTempC, listSampleTimes } from './syntheticValues';
 
 const READING_INTERVAL_MS = 15 * millisecondsInMinute;
@@ -70,7 +71,7 @@ export const usgsRouter = Router()
     sendFeedResponse(
       response,
       'sites',
-      getCenter(bounds),
+      getBoundsCenter(bounds),
       createCollection(features)
     );
   })
@@ -93,7 +94,7 @@ export const usgsRouter = Router()
     sendFeedResponse(
       response,
       query.time ? 'latestReadings' : 'series',
-      getCenter(bounds),
+      getBoundsCenter(bounds),
       createCollection(features)
     );
   })
