@@ -4,6 +4,8 @@ import type { Catalog } from '../catalog/catalog';
 import type { NamedHatch } from '../catalog/namedHatch';
 import type { Region } from './region';
 
+const HOURS_PER_DAY = 24;
+
 /** Each factor multiplies the score once per unit outside the hatch's range. */
 const DECAY_PER_MONTH = 0.1;
 const DECAY_PER_HOUR = 0.7;
@@ -29,9 +31,25 @@ function getDistanceToRange(value: number, min: number, max: number): number {
   return Math.max(min - value, value - max, 0);
 }
 
-function getMonthDistance(left: number, right: number): number {
+/** Returns the shorter distance between two values of a cycle, such as the months of a year. */
+function getCyclicDistance(
+  left: number,
+  right: number,
+  period: number
+): number {
   const difference = Math.abs(left - right);
-  return Math.min(difference, monthsInYear - difference);
+  return Math.min(difference, period - difference);
+}
+
+function getHourDistance(
+  { startHour, endHour }: NamedHatch,
+  hour: number
+): number {
+  if (hour >= startHour && hour <= endHour) return 0;
+  return Math.min(
+    getCyclicDistance(startHour, hour, HOURS_PER_DAY),
+    getCyclicDistance(endHour, hour, HOURS_PER_DAY)
+  );
 }
 
 function scoreHatch(
@@ -40,9 +58,11 @@ function scoreHatch(
   { month, hour, waterTempC }: HatchConditions
 ): number {
   const monthDistance = Math.min(
-    ...seasonMonths.map((seasonMonth) => getMonthDistance(seasonMonth, month))
+    ...seasonMonths.map((seasonMonth) =>
+      getCyclicDistance(seasonMonth, month, monthsInYear)
+    )
   );
-  const hourDistance = getDistanceToRange(hour, hatch.startHour, hatch.endHour);
+  const hourDistance = getHourDistance(hatch, hour);
   const temperatureDistance =
     waterTempC === null
       ? 0

@@ -51,6 +51,12 @@ describe('rankLikelyHatches', () => {
     expect(monthBeforeSeason.score).toBe(monthAfterSeason.score);
   });
 
+  it('treats hours 23 and 0 as adjacent', () => {
+    const midnight = { region: 'midwest', month: 7, hour: 0 };
+
+    expect(rankHatches(midnight)[0].hatch.id).toBe('hex');
+  });
+
   it.each(regionSchema.options)(
     'has an in-season hatch in every month in %s',
     (region) => {
