@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LogCatchButton } from '@/components/catches/LogCatchButton';
 import { DeleteButton } from '@/components/journal/DeleteButton';
 import { RigCard } from '@/components/match/RigCard';
 import { Button } from '@/components/ui/Button';
@@ -40,18 +41,7 @@ export function FlyDetail({ fly }: { fly: Fly }): ReactElement {
           />
         )
       }
-      footer={
-        <Button
-          label="Log a catch"
-          icon="fish"
-          onPress={() =>
-            router.push({
-              pathname: '/catches/new',
-              params: { flyId: fly.id, presentation },
-            })
-          }
-        />
-      }
+      footer={<LogCatchButton flyId={fly.id} presentation={presentation} />}
     >
       <FlyHero fly={fly} />
       <FlySlots fly={fly} />

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { LogCatchButton } from '@/components/catches/LogCatchButton';
 import { WarmWaterBanner } from '@/components/catches/WarmWaterBanner';
 import { SaveHatchButton } from '@/components/hatches/SaveHatchButton';
-import { Button } from '@/components/ui/Button';
 import { RecordsGate } from '@/components/ui/RecordsGate';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -44,7 +43,7 @@ export function MatchScreen({
   const identification = useIdentification(query);
 
   const result = matchFlies(catalog, inventory, query);
-  const { presentation } = result;
+  const { topFlyPresentation } = result;
   const topFly = result.flies[0].fly;
 
   return (
@@ -72,18 +71,12 @@ export function MatchScreen({
       <RecordsGate subject="your fly box">
         <MatchedFlies flies={result.flies} />
         <Section title="How to rig it">
-          <RigCard fly={topFly} presentation={presentation} />
+          <RigCard fly={topFly} presentation={topFlyPresentation} />
         </Section>
-        <Button
-          label="Log a catch"
-          icon="fish"
+        <LogCatchButton
+          flyId={topFly.id}
+          presentation={topFlyPresentation}
           variant="secondary"
-          onPress={() =>
-            router.push({
-              pathname: '/catches/new',
-              params: { flyId: topFly.id, presentation },
-            })
-          }
         />
         <NoTakeSuggestions query={query} />
       </RecordsGate>

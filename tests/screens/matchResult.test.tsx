@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createCatchInput } from '@/tests/helpers/factories/catch';
+import { OLIVE_DUN_MATCH_PATH } from '@/tests/helpers/flyBoxActions';
 import { createAfternoonScenario } from '@/tests/helpers/hatchScenarios';
 import {
   chooseRise,
@@ -15,17 +17,18 @@ import { NYMPH_ILLUSTRATION_PATH } from '@/tests/helpers/testPhotos';
 
 const DUN_PATH = '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
 
-async function openMatchResult(path = DUN_PATH) {
+async function openMatchResult(path = DUN_PATH, scenario = {}) {
   await renderApp(path, {
     login: 'subscriber',
     isOnline: false,
     location: 'denied',
+    ...scenario,
   });
   await screen.findByText('Tie this on');
 }
 
 test('the first fly has its slot', async () => {
-  await openMatchResult(`${DUN_PATH}&hookSize=18&color=olive`);
+  await openMatchResult(OLIVE_DUN_MATCH_PATH);
 
   expect(getMatchedFlyLabels()[0]).toBe(
     'Sparkle Dun #18, Box 2, row C, slot 4'
@@ -73,6 +76,79 @@ test('the rig links to its tutorial', async () => {
   expect(
     await screen.findByRole('button', { name: 'Next step' })
   ).toBeOnTheScreen();
+});
+
+test('a fly shows the number of catches on it', async () => {
+  await openMatchResult(OLIVE_DUN_MATCH_PATH, {
+    records: [createCatchInput(), createCatchInput({ id: 'catch-2' })],
+  });
+
+  expect(
+    getMatchedFlyLabels().filter((label) => label.includes('caught'))
+  ).toEqual(['Sparkle Dun #18, Box 2, row C, slot 4, 2 fish caught']);
+});
+
+test('"Log a catch" fills in the first fly', async () => {
+  await openMatchResult(OLIVE_DUN_MATCH_PATH);
+
+  await pressButton('Log a catch');
+
+  expect(
+    await screen.findByLabelText('Fly: Sparkle Dun #18')
+  ).toBeOnTheScreen();
+});
+
+describe('a dry fly that ranks first when a swung soft hackle is recommended', () => {
+  const path =
+    '/identify/result?insectId=mayfly&stage=emerger&riseType=leaping&hookSize=24';
+
+  test('has the dry rig', async () => {
+    await openMatchResult(path);
+
+    expect(screen.getByText('On top')).toBeOnTheScreen();
+  });
+
+  test('is logged with the dry presentation', async () => {
+    await openMatchResult(path, { location: undefined });
+
+    await pressButton('Log a catch');
+
+    expect(await screen.findByRole('radio', { name: /^Dry/ })).toBeChecked();
+  });
+});
+
+describe('"Still no takes?"', () => {
+  test('lists the steps in order', async () => {
+    await openMatchResult(OLIVE_DUN_MATCH_PATH);
+
+    const titles = screen
+      .getAllByText(/^\d\. /)
+      .map(({ props }) => props.children);
+
+    expect(titles.slice(0, 3)).toEqual([
+      '1. Fix the drift first',
+      '2. Go smaller',
+      '3. Drop into the film',
+    ]);
+  });
+
+  test('links a step to its tutorial', async () => {
+    await openMatchResult(OLIVE_DUN_MATCH_PATH);
+
+    await pressButton(/Fix the drift first/);
+
+    expect(
+      await screen.findByRole('button', { name: 'Next step' })
+    ).toBeOnTheScreen();
+  });
+
+  test('links a step to its fly', async () => {
+    await openMatchResult(OLIVE_DUN_MATCH_PATH);
+
+    await pressButton(/Go smaller/);
+
+    expect(await screen.findByText('Dry · Olive · #20')).toBeOnTheScreen();
+  });
 });
 
 test('a link with an impossible stage opens Manual Selection', async () => {

@@ -18,6 +18,8 @@ export interface MatchResult {
   rig: Rig;
   /** Never empty, because `catalogSchema` requires a pattern for each advice entry. */
   flies: MatchedFly[];
+  /** Differs from `presentation` when the first fly has only another allowed presentation. */
+  topFlyPresentation: Presentation;
 }
 
 export function matchFlies(
@@ -31,11 +33,16 @@ export function matchFlies(
     rankFlies(inventory, advice, query),
     MAX_MATCHED_FLY_COUNT
   );
-  const rig = getRig(catalog, presentation, flies[0].fly.hookSize);
+  const topFly = flies[0].fly;
+  const [topFlyPresentation] = advice.presentations.filter((allowed) =>
+    topFly.presentationTypes.includes(allowed)
+  );
+  const rig = getRig(catalog, presentation, topFly.hookSize);
   return {
     presentation,
     reason: advice.reason,
     rig: { ...rig, headline: advice.headline ?? rig.headline },
     flies,
+    topFlyPresentation,
   };
 }
