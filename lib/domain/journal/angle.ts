@@ -9,6 +9,8 @@ export interface Angle {
 
 const ANGLE_PATTERN =
   /^(?:([NSEW]) )?([+-]?)((?:\d+ ){0,2}\d+(?:\.\d+)?)(?: ([NSEW]))?(?: ,)?$/;
+/** Invisible Unicode marks that text copied from a web page can contain. */
+const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e]/g;
 
 /** Splits upper-case `text` into numbers, hemisphere letters, commas and any other characters. */
 export function splitTokens(text: string): string[] {
@@ -19,7 +21,9 @@ export function splitTokens(text: string): string[] {
   const plainText = decimalText
     .replace(/(LATITUDE|LONGITUDE|LAT|LONG?|LNG)\.?/g, ' ')
     .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word[0])
-    .replace(/[°º˚'‘’′"“”″:=()[\]]/g, ' ')
+    .replace(/([NSEW])\.|\.$/g, '$1')
+    .replace(DIRECTION_MARK_PATTERN, '')
+    .replace(/DEG|[°º˚'‘’′"“”″:=()[\]]/g, ' ')
     .replace(/[−–—]/g, '-')
     .replace(/[;/]/g, ',');
   return plainText.match(/[+-]?\d+(?:\.\d+)?|\S/g) ?? [];

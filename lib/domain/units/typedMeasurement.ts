@@ -21,7 +21,7 @@ export const typedMeasurementSchema = z.object({
 export type TypedMeasurement = z.infer<typeof typedMeasurementSchema>;
 
 const MAX_TEXT_LENGTH = 40;
-const SUFFIX_START_PATTERN = /[a-z°"”″]|$/;
+const SUFFIX_START_PATTERN = /[a-z°º˚"“”″'‘’]|$/;
 const POUNDS_AND_OUNCES_PATTERN = /^(.*(?:lb|pound)s?)[., ]*(\d.*)$/i;
 
 /** Returns the stored value of one number, in `defaultUnit` unless a unit follows it. Blank text is 0. */

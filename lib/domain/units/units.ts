@@ -38,7 +38,7 @@ export const UNITS = {
   },
   inch: {
     symbol: 'in',
-    suffixPattern: /^(in|inch|inches|["”″])$/,
+    suffixPattern: /^(ins?|inch|inches|["“”″]|['‘’]{2})$/,
     scale: 25.4,
     fractionDigits: 1,
   },
@@ -70,13 +70,13 @@ export const UNITS = {
   },
   celsius: {
     symbol: '°C',
-    suffixPattern: /^(°|°? ?c)$/,
+    suffixPattern: /^([°º˚]|deg|degrees)? ?c?$/,
     scale: 1,
     fractionDigits: 1,
   },
   fahrenheit: {
     symbol: '°F',
-    suffixPattern: /^(°|°? ?f)$/,
+    suffixPattern: /^([°º˚]|deg|degrees)? ?f?$/,
     scale: 5 / 9,
     offset: 32,
     fractionDigits: 1,
@@ -90,7 +90,7 @@ export const UNITS = {
   },
   inchOfMercury: {
     symbol: 'inHg',
-    suffixPattern: /^(in ?hg|in|["”″])$/,
+    suffixPattern: /^(in ?hg|in|["“”″])$/,
     scale: 33.86389,
     fractionDigits: 2,
   },
