@@ -1,5 +1,5 @@
 import type { Catch } from '../records/catch';
-import { normalizeName } from '../search';
+import { matchesSearch, normalizeName } from '../search';
 import { rankCatchGroups } from './groupCatches';
 
 /** The species that have an illustration, the most commonly caught first. */
@@ -34,9 +34,7 @@ export function searchSpecies(
   query: string
 ): { matches: string[]; newName: string | null } {
   const normalizedQuery = normalizeName(query);
-  const matches = names.filter((name) =>
-    normalizeName(name).includes(normalizedQuery)
-  );
+  const matches = names.filter((name) => matchesSearch(name, query));
   if (
     normalizedQuery === '' ||
     matches.some((name) => normalizeName(name) === normalizedQuery)

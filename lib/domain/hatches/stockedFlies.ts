@@ -6,17 +6,24 @@ import {
   MAX_COLOR_DISTANCE,
 } from '../matching/colorDistance';
 import { imitatesSpecimen } from '../matching/eligibility';
+import type { Fly } from '../records/flyBox';
 
-/** Counts the distinct in-stock flies with the stage, size and approximate color of `hatch`. */
+/** Returns true when `fly` has the stage, size and approximate color of `hatch`. */
+export function imitatesHatch(fly: Fly, hatch: NamedHatch): boolean {
+  return (
+    imitatesSpecimen(fly, hatch.specimen) &&
+    isHookSizeInRange(fly.hookSize, hatch.hookSizeRange) &&
+    getColorDistance(hatch.color, fly.color) < MAX_COLOR_DISTANCE
+  );
+}
+
+/** Counts the distinct in-stock flies that imitate `hatch`. */
 export function countStockedFlies(
   inventory: FlyInventory,
   hatch: NamedHatch
 ): number {
   return inventory.flies.filter(
     (fly) =>
-      inventory.stockedSlotsByFlyId.has(fly.id) &&
-      imitatesSpecimen(fly, hatch.specimen) &&
-      isHookSizeInRange(fly.hookSize, hatch.hookSizeRange) &&
-      getColorDistance(hatch.color, fly.color) < MAX_COLOR_DISTANCE
+      inventory.stockedSlotsByFlyId.has(fly.id) && imitatesHatch(fly, hatch)
   ).length;
 }

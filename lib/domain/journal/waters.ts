@@ -1,6 +1,6 @@
 import { getDistanceKm, getPosition, type Position } from '../position';
 import type { WaterBody } from '../records/waterBody';
-import { normalizeName } from '../search';
+import { matchesSearch, normalizeName } from '../search';
 
 const MAX_NEARBY_DISTANCE_KM = 8;
 
@@ -43,10 +43,7 @@ export function searchWaters(
   waters: readonly WaterBody[],
   query: string
 ): WaterBody[] {
-  const normalizedQuery = normalizeName(query);
-  return waters.filter(({ name }) =>
-    normalizeName(name).includes(normalizedQuery)
-  );
+  return waters.filter(({ name }) => matchesSearch(name, query));
 }
 
 export function hasWaterNamed(

@@ -26,12 +26,17 @@ function applyFilter(changes) {
   ]);
 }
 
-test.each([' BROWN ', 'sparkle #18', 'madison', 'willows', 'madison, brown'])(
-  'the search "%s" finds its catch',
-  (query) => {
-    expect(applyFilter({ query })).toEqual([TROUT]);
-  }
-);
+test.each([
+  ' BROWN ',
+  'browns',
+  'brown trout.',
+  'sparkle #18',
+  'madison',
+  'willows',
+  'madison, brown',
+])('the search "%s" finds its catch', (query) => {
+  expect(applyFilter({ query })).toEqual([TROUT]);
+});
 
 test.each(['brown carp', 'null', '.*'])(
   'the search "%s" finds nothing',

@@ -17,11 +17,22 @@ test('lists the caught species first, by frequency', () => {
   ]);
 });
 
-test('offers no second spelling of a known species', () => {
-  expect(searchSpecies(SPECIES_NAMES, ' BROWN  trout ')).toEqual({
-    matches: ['Brown trout'],
-    newName: null,
-  });
+test.each([' BROWN  trout ', 'Brown-trout', 'brown trout.'])(
+  'does not offer %j as a second spelling',
+  (query) => {
+    expect(searchSpecies(SPECIES_NAMES, query)).toEqual({
+      matches: ['Brown trout'],
+      newName: null,
+    });
+  }
+);
+
+test.each([
+  ['browns', 'Brown trout'],
+  ['trout, brown', 'Brown trout'],
+  ['small mouth', 'Smallmouth bass'],
+])('the search %j finds %s', (query, expectedName) => {
+  expect(searchSpecies(SPECIES_NAMES, query).matches).toEqual([expectedName]);
 });
 
 test('offers an unknown species as a clean name', () => {

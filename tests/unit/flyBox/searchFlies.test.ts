@@ -44,6 +44,35 @@ test.each([
   expect(searchFlyIds(plural)).toEqual(searchFlyIds(singular));
 });
 
+test.each([
+  ['dry fly', 'dry'],
+  ['stone flies', 'stone'],
+  ['wooly bugger', 'woolly bugger'],
+  ['grey', 'gray'],
+  ['RS-2', 'rs2'],
+  ['adams16', 'adams 16'],
+  ['Adams (sz. 16)', 'adams 16'],
+  ['partridge & orange', 'partridge and orange'],
+])('"%s" finds the same flies as "%s"', (query, catalogSpelling) => {
+  const expectedIds = searchFlyIds(catalogSpelling);
+
+  expect(expectedIds).not.toEqual([]);
+  expect(new Set(searchFlyIds(query))).toEqual(new Set(expectedIds));
+});
+
+test.each(['blue winged olive', 'BWOs'])(
+  'the hatch name "%s" finds an imitation that has another name',
+  (query) => {
+    expect(searchFlyIds(query)).toContain('sparkle-dun-olive-18');
+  }
+);
+
+test('a size narrows the imitations of a hatch', () => {
+  const flies = searchFlies(bundledCatalog, createInventory(), 'pmd 16');
+
+  expect(new Set(flies.map(({ hookSize }) => hookSize))).toEqual(new Set([16]));
+});
+
 test('a match by name comes before a match by insect', () => {
   expect(searchFlyIds('caddis')[0]).toContain('caddis');
 });

@@ -37,6 +37,14 @@ test.each(['henrys', ' HENRY’S  fork '])(
   }
 );
 
+test.each([
+  ['st joe', 'St. Joe River'],
+  ['rio penasco', 'Río Peñasco'],
+  ['snake south fork', 'South Fork of the Snake'],
+])('a search for %j finds %s', (query, name) => {
+  expect(getNames(searchWaters([...WATERS, { name }], query))).toEqual([name]);
+});
+
 test('part of an existing name is not a duplicate', () => {
   expect(hasWaterNamed(WATERS, 'Madison')).toBe(false);
 });
