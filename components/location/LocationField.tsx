@@ -48,6 +48,7 @@ export function LocationField({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [prompt, setPrompt] = useState<PinPrompt>();
   const [isGpsDisabled, setIsGpsDisabled] = useState(false);
+  const [isPinFromPhoto, setIsPinFromPhoto] = useState(false);
   const position = getPosition(value);
   const isLocating =
     shouldLocate && !position && !isGpsDisabled && !isPickerOpen;
@@ -64,6 +65,7 @@ export function LocationField({
 
   function selectPin(pin: Pin | null): void {
     setIsGpsDisabled(true);
+    setIsPinFromPhoto(false);
     closePicker();
     onChange(movePin(value, pin, waters));
   }
@@ -78,9 +80,10 @@ export function LocationField({
       const hasManualPin = position !== null && value.accuracyM === null;
       if (metadata.position) {
         selectPin(metadata.position);
+        setIsPinFromPhoto(true);
       } else if (
-        !hasManualPin &&
-        !canUseCurrentPosition(metadata, clock.getNow())
+        isPinFromPhoto ||
+        (!hasManualPin && !canUseCurrentPosition(metadata, clock.getNow()))
       ) {
         selectPin(null);
         promptForPin(PAST_RECORD_PROMPT);

@@ -225,6 +225,18 @@ describe('a gallery photo', () => {
     });
   });
 
+  test('never gets the position of the photo that it replaces', async () => {
+    const { services } = await openNewForm();
+    await pickPhoto(services, { GPSLatitude: 44.5, GPSLongitude: -110.25 });
+    await pressButton('Remove photo');
+
+    await pickPhoto(services, OLD_PHOTO_TIME);
+    await pressButton('Set pin later');
+    await submitCatchForm();
+
+    await expectStoredCatch(services, { lat: null });
+  });
+
   test('leaves the time and pin of a saved catch', async () => {
     const { services } = await openEditForm();
 
