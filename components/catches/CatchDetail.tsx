@@ -13,7 +13,7 @@ import { navigateBack } from '@/lib/navigation';
 import type { StoredRecord } from '@/lib/storage/storedValues';
 import { showToast } from '@/lib/toast';
 
-import { CatchFlySection } from './CatchFlySection';
+import { CatchFlyCard } from './CatchFlyCard';
 import { CatchSummary } from './CatchSummary';
 import { CatchConditions } from './conditions/CatchConditions';
 import { WarmWaterBanner } from './WarmWaterBanner';
@@ -46,7 +46,11 @@ export function CatchDetail({
     >
       <CatchSummary record={record} />
       <WarmWaterBanner waterTempC={record.waterTempC} />
-      <CatchFlySection record={record} />
+      {(record.flyName !== null || record.presentation !== null) && (
+        <Section title="What it took">
+          <CatchFlyCard record={record} />
+        </Section>
+      )}
       <NoteSection note={record.note} />
       <CatchConditions record={record} />
       <Section title="Where">

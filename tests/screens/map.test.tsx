@@ -4,6 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { CONTIGUOUS_US_BOUNDS } from '@/lib/domain/map/bounds';
 import { createCatchInput } from '@/tests/helpers/factories/catch';
+import { createFlyInput } from '@/tests/helpers/factories/flyBox';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import {
   reserveTestArea,
@@ -92,6 +93,19 @@ describe('My Catches', () => {
     const sheet = await openSheet(CATCH_MARKER);
 
     expect(sheet.getByText('Olive Cripple #18')).toBeOnTheScreen();
+  });
+
+  test("a catch's sheet keeps the name of a fly that has been renamed", async () => {
+    await renderOfflineMap({
+      records: [
+        createFlyInput({ name: 'CDC Olive' }),
+        createCatchInput({ flyId: 'custom-fly', flyName: 'Olive Cripple' }),
+      ],
+    });
+
+    const sheet = await openSheet(CATCH_MARKER);
+
+    expect(sheet.getByLabelText(/^Olive Cripple #18/)).toBeOnTheScreen();
   });
 
   test('a tap on the map closes the sheet', async () => {

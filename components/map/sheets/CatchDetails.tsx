@@ -1,18 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CatchFlyCard } from '@/components/catches/CatchFlyCard';
 import { getSpeciesPicture } from '@/components/catches/getSpeciesPicture';
-import { FlyCard } from '@/components/flies/FlyCard';
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { useFlyInventory } from '@/hooks/useFlyInventory';
 import { useDisplayUnits } from '@/hooks/useSession';
 import { useWaterName } from '@/hooks/useWaters';
-import { PRESENTATION_LABELS } from '@/lib/domain/angling';
-import {
-  formatCatchFly,
-  formatCatchTime,
-} from '@/lib/domain/catches/formatCatch';
+import { formatCatchTime } from '@/lib/domain/catches/formatCatch';
 import type { Catch } from '@/lib/domain/records/catch';
 import { formatMeasurement } from '@/lib/domain/units/format';
 import type { DisplayUnits } from '@/lib/domain/user';
@@ -39,8 +33,6 @@ function getCatchFigure(
 export function CatchDetails({ record }: { record: Catch }): ReactElement {
   const units = useDisplayUnits();
   const waterName = useWaterName(record.waterBodyId);
-  const fly = useFlyInventory().fliesById.get(record.flyId ?? '');
-  const storedFlyName = formatCatchFly(record);
 
   return (
     <>
@@ -55,19 +47,7 @@ export function CatchDetails({ record }: { record: Catch }): ReactElement {
         illustration={getSpeciesPicture(record.species)}
         photoRemoteKey={record.photoRemoteKey}
       />
-      {fly && (
-        <FlyCard
-          fly={fly}
-          detail={
-            record.presentation
-              ? PRESENTATION_LABELS[record.presentation]
-              : undefined
-          }
-        />
-      )}
-      {!fly && storedFlyName !== null && (
-        <Badge icon="hook" label={storedFlyName} />
-      )}
+      {record.flyName !== null && <CatchFlyCard record={record} />}
       <Button
         label="Open catch"
         onPress={() => router.push(`/catches/${record.id}`)}
