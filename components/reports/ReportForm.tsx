@@ -77,7 +77,7 @@ export function ReportForm(): ReactElement {
       footer={
         <Button
           label="Post report"
-          isLoading={saving.isPending}
+          isLoading={saving.isPending || saving.isSuccess}
           onPress={submitForm}
         />
       }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 
 import { PinField } from '@/components/location/PinField';
 import { PinPickerSheet } from '@/components/location/PinPickerSheet';
@@ -28,7 +29,7 @@ interface Props {
 }
 
 export function ReportLocationFields({ form, canLocate }: Props): ReactElement {
-  const { control } = form;
+  const { control, getValues, reset, setValue } = form;
   const roundingDistance = ROUNDING_DISTANCE_LABELS[useDisplayUnits()];
   const { field: position, fieldState } = useController({
     control,
@@ -44,18 +45,32 @@ export function ReportLocationFields({ form, canLocate }: Props): ReactElement {
   const isLocating =
     canLocate && !position.value && !prompt && !isPickerOpen && !isPinRemoved;
 
-  useLocationFix(isLocating, (result) => {
-    if (result.status !== 'accurate') return setPrompt(result);
-    // Unlike a field change, `reset` stores no draft, which would keep this position for a later report.
-    form.reset(
-      { ...form.getValues(), position: getPosition(result.fix) },
+  // Unlike a field change, `reset` stores no draft.
+  const setGpsPosition = useLatestCallback((fix: Position | null): void =>
+    reset(
+      {
+        ...getValues(),
+        position: fix && getPosition(fix),
+        isGpsPosition: fix !== null,
+      },
       { keepDefaultValues: true }
-    );
+    )
+  );
+
+  // The fix in a restored draft is stale, because a report is dated when it is posted.
+  useEffect(() => {
+    if (canLocate && getValues('isGpsPosition')) setGpsPosition(null);
+  }, [canLocate, getValues, setGpsPosition]);
+
+  useLocationFix(isLocating, (result) => {
+    if (result.status === 'accurate') setGpsPosition(result.fix);
+    else setPrompt(result);
   });
 
   function selectPin(pin: Position | null): void {
     setIsPickerOpen(false);
     setIsPinRemoved(pin === null);
+    setValue('isGpsPosition', false);
     position.onChange(pin && getPosition(pin));
   }
 

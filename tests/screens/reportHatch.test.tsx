@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { requestTestUser } from '@/dev/scenario';
 import { readReportQueue } from '@/lib/reports/storedReportQueue';
+import { submitCoordinates } from '@/tests/helpers/hatchActions';
 import {
   fillReport,
   listMarkerLabels,
@@ -116,6 +117,37 @@ describe('form', () => {
     expect(
       await screen.findByLabelText('Insect: Caddisfly adult')
     ).toBeOnTheScreen();
+  });
+
+  test('a restored draft replaces its GPS fix with a new one', async () => {
+    const { services, restartApp } = await renderForm();
+    await screen.findByLabelText(/^Location: 45/);
+    await fillReport();
+    jest
+      .spyOn(services.location, 'watchPosition')
+      .mockImplementation(async (onFix) => {
+        onFix({
+          lat: 44.5,
+          lon: -110.25,
+          accuracyM: 5,
+          fixedAt: services.clock.getNow(),
+        });
+        return () => undefined;
+      });
+
+    await restartApp('/report');
+
+    expect(await screen.findByLabelText(/^Location: 44\.5/)).toBeOnTheScreen();
+  });
+
+  test('a restored draft keeps a pin that the guide set', async () => {
+    const { restartApp } = await renderForm();
+    await pressButton(/^Location: 45/);
+    await submitCoordinates('44.5, -110.25');
+
+    await restartApp('/report');
+
+    expect(await screen.findByLabelText(/^Location: 44\.5/)).toBeOnTheScreen();
   });
 
   test('a location fix alone stores no draft', async () => {

@@ -28,6 +28,8 @@ export const reportFormSchema = z.object({
     positionSchema,
     'Set a pin so anglers can find the hatch.'
   ),
+  /** False for a pin that the guide set. */
+  isGpsPosition: z.boolean(),
   isExactPosition: z.boolean(),
   note: reportRequestSchema.shape.note,
 });
@@ -38,21 +40,24 @@ export const EMPTY_REPORT_FORM: ReportFormInput = {
   specimen: null,
   intensity: null,
   position: null,
+  isGpsPosition: false,
   isExactPosition: false,
   note: '',
 };
 
 /** The position is rounded here, so an exact one leaves the device only by the guide's choice. */
 export function createReportRequest(
-  { specimen, position, ...values }: ReportFormValues,
+  { specimen, intensity, position, isExactPosition, note }: ReportFormValues,
   id: string,
   observedAt: number
 ): ReportRequest {
   return roundReportPosition({
-    ...values,
     ...specimen,
     ...position,
     id,
+    intensity,
+    isExactPosition,
+    note,
     observedAt,
   });
 }
