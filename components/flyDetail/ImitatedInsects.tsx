@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { INSECT_THUMBNAILS } from '@/assets/illustrations/insects';
+import { openInsectPage } from '@/components/guide/openInsectPage';
+import { SpecimenThumbnail } from '@/components/guide/SpecimenThumbnail';
 import { Card } from '@/components/ui/Card';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -30,16 +29,12 @@ export function ImitatedInsects({
             title={formatSpecimen(catalog, specimen)}
             subtitle={getStageGuide(catalog, specimen).features[0]}
             leading={
-              <Illustration
-                source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}
+              <SpecimenThumbnail
+                specimen={specimen}
                 className="h-[60px] w-20"
               />
             }
-            onPress={() =>
-              router.push(
-                `/insects/${specimen.insectId}?stage=${specimen.stage}`
-              )
-            }
+            onPress={() => openInsectPage(specimen)}
           />
         ))}
       </Card>

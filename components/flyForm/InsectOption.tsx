@@ -2,14 +2,13 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { INSECT_THUMBNAILS } from '@/assets/illustrations/insects';
+import { SpecimenThumbnail } from '@/components/guide/SpecimenThumbnail';
 import { TouchableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
 import { formatSpecimen } from '@/lib/domain/catalog/insectLookup';
-import { getSpecimenKey, type Specimen } from '@/lib/domain/specimen';
+import type { Specimen } from '@/lib/domain/specimen';
 
 interface Props {
   specimen: Specimen;
@@ -34,10 +33,7 @@ export function InsectOption({
         isSelected ? 'border-primary' : 'border-transparent'
       )}
     >
-      <Illustration
-        source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}
-        className="h-[54px] w-[72px]"
-      />
+      <SpecimenThumbnail specimen={specimen} className="h-[54px] w-[72px]" />
       <View className="flex-1">
         <Text variant="label">{name}</Text>
       </View>

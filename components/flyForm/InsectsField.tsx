@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { INSECT_THUMBNAILS } from '@/assets/illustrations/insects';
+import { SpecimenThumbnail } from '@/components/guide/SpecimenThumbnail';
 import { Button } from '@/components/ui/Button';
-import { Illustration } from '@/components/ui/Illustration';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -49,10 +48,7 @@ export function InsectsField({ value, onChange }: Props): ReactElement {
         hint="It shows up in matches only for the insects you choose."
         leading={
           value.length > 0 && (
-            <Illustration
-              source={INSECT_THUMBNAILS[getSpecimenKey(value[0])]}
-              className="h-12 w-16"
-            />
+            <SpecimenThumbnail specimen={value[0]} className="h-12 w-16" />
           )
         }
         onPress={() => setIsPickerOpen(true)}

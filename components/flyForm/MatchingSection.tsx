@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipField } from '@/components/ui/ChipField';
 import { FormSection } from '@/components/ui/FormSection';
 import {
   PRESENTATION_LABELS,
@@ -10,7 +11,6 @@ import {
 } from '@/lib/domain/angling';
 import type { FlyFormValues } from '@/lib/domain/flyBox/flyForm';
 
-import { ChipField } from './ChipField';
 import { InsectsField } from './InsectsField';
 
 /** The fields that decide which matches list the fly. */

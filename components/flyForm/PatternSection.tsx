@@ -3,6 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { ColorSwatch } from '@/components/flies/ColorSwatch';
 import { Chip } from '@/components/ui/Chip';
+import { ChipField } from '@/components/ui/ChipField';
 import { FormSection } from '@/components/ui/FormSection';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -22,7 +23,6 @@ import {
   type FlyFormValues,
 } from '@/lib/domain/flyBox/flyForm';
 
-import { ChipField } from './ChipField';
 import { PatternField } from './PatternField';
 
 export function PatternSection(): ReactElement {

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { ColorSwatch } from '@/components/flies/ColorSwatch';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { ChipField } from '@/components/ui/ChipField';
 import { FormSection } from '@/components/ui/FormSection';
 import { useCatalog } from '@/hooks/useCatalog';
 import { BODY_COLOR_LABELS } from '@/lib/domain/angling';
@@ -15,8 +14,6 @@ import type { HatchFormValues } from '@/lib/domain/journal/hatchForm';
 import type { Specimen } from '@/lib/domain/specimen';
 
 import { SpecimenField } from './SpecimenField';
-
-const CHIP_GROUP_CLASS = 'flex-row flex-wrap gap-x-2';
 
 /** The fields that belong to the identification of a hatch. */
 export function InsectSection({
@@ -48,39 +45,27 @@ export function InsectSection({
       <SpecimenField value={specimen.value} onChange={changeSpecimen} />
       {insect && (
         <>
-          <Field label="Size">
-            <View
-              role="radiogroup"
-              aria-label="Size"
-              className={CHIP_GROUP_CLASS}
-            >
-              {[...listHookSizes(insect.hookSizeRange), null].map((option) => (
-                <Chip
-                  key={String(option)}
-                  label={option ? `#${option}` : "Can't tell"}
-                  isSelected={option === hookSize.value}
-                  onPress={() => hookSize.onChange(option)}
-                />
-              ))}
-            </View>
-          </Field>
-          <Field label="Body color">
-            <View
-              role="radiogroup"
-              aria-label="Body color"
-              className={CHIP_GROUP_CLASS}
-            >
-              {[...insect.colors, null].map((option) => (
-                <Chip
-                  key={String(option)}
-                  label={option ? BODY_COLOR_LABELS[option] : "Can't tell"}
-                  leading={option && <ColorSwatch color={option} />}
-                  isSelected={option === color.value}
-                  onPress={() => color.onChange(option)}
-                />
-              ))}
-            </View>
-          </Field>
+          <ChipField label="Size">
+            {[...listHookSizes(insect.hookSizeRange), null].map((option) => (
+              <Chip
+                key={String(option)}
+                label={option ? `#${option}` : "Can't tell"}
+                isSelected={option === hookSize.value}
+                onPress={() => hookSize.onChange(option)}
+              />
+            ))}
+          </ChipField>
+          <ChipField label="Body color">
+            {[...insect.colors, null].map((option) => (
+              <Chip
+                key={String(option)}
+                label={option ? BODY_COLOR_LABELS[option] : "Can't tell"}
+                leading={option && <ColorSwatch color={option} />}
+                isSelected={option === color.value}
+                onPress={() => color.onChange(option)}
+              />
+            ))}
+          </ChipField>
           <PhotoField
             photoRemoteKey={photo.value.photoRemoteKey}
             onChange={(fields) => photo.onChange(fields)}

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { INSECT_ILLUSTRATIONS } from '@/assets/illustrations/insects';
+import { openInsectPage } from '@/components/guide/openInsectPage';
 import { Card } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
@@ -39,9 +39,7 @@ export function MatchSummary({
       <Touchable
         label={[name, ...traits].join(', ')}
         accessibilityHint="Opens the insect's page"
-        onPress={() =>
-          router.push(`/insects/${specimen.insectId}?stage=${specimen.stage}`)
-        }
+        onPress={() => openInsectPage(specimen)}
         className="flex-row items-center overflow-hidden rounded-t-card py-1 pl-4 pr-2"
       >
         <Gradient name="illustration" />

@@ -2,11 +2,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { listDateRanges, type DateRange } from '@/lib/domain/catches/dateRange';
 
-import { OptionSheet } from '../OptionSheet';
 import { CustomDatesForm } from './CustomDatesForm';
 
 interface Props {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Illustration } from '@/components/ui/Illustration';
+import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { useRecords } from '@/hooks/useRecords';
 import { formatFishCount } from '@/lib/domain/catches/formatCatch';
 import { rankCatchGroups } from '@/lib/domain/catches/groupCatches';
@@ -9,7 +10,6 @@ import type { Catch } from '@/lib/domain/records/catch';
 
 import { CatchFlyPicture } from '../CatchFlyPicture';
 import { getSpeciesPicture } from '../getSpeciesPicture';
-import { OptionSheet, type Option } from '../OptionSheet';
 
 export type FilterField = 'waterBodyId' | 'species' | 'flyName';
 

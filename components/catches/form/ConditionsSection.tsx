@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { ChipField } from '@/components/ui/ChipField';
 import { FormSection } from '@/components/ui/FormSection';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import type { AutoFill } from '@/hooks/useConditions';
@@ -22,7 +22,6 @@ import {
   type MeasuredCondition,
 } from '../conditions/conditionDescriptions';
 import { MoonPicture } from '../conditions/MoonPicture';
-import { OptionSheet } from '../OptionSheet';
 import { WarmWaterBanner } from '../WarmWaterBanner';
 import { MeasurementField } from './MeasurementField';
 import { useConditionField } from './useConditionField';
@@ -80,22 +79,16 @@ function PressureTrendField({ autoFill }: Props): ReactElement {
     autoFill
   );
   return (
-    <Field {...fieldProps}>
-      <View
-        role="radiogroup"
-        aria-label={fieldProps.label}
-        className="flex-row flex-wrap gap-x-2"
-      >
-        {pressureTrendSchema.options.map((trend) => (
-          <Chip
-            key={trend}
-            label={PRESSURE_TREND_LABELS[trend]}
-            isSelected={trend === value}
-            onPress={() => onChange(trend === value ? null : trend)}
-          />
-        ))}
-      </View>
-    </Field>
+    <ChipField {...fieldProps}>
+      {pressureTrendSchema.options.map((trend) => (
+        <Chip
+          key={trend}
+          label={PRESSURE_TREND_LABELS[trend]}
+          isSelected={trend === value}
+          onPress={() => onChange(trend === value ? null : trend)}
+        />
+      ))}
+    </ChipField>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { FlyPickerSheet } from '@/components/flyBox/FlyPickerSheet';
 import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
+import { ChipField } from '@/components/ui/ChipField';
 import { FormSection } from '@/components/ui/FormSection';
 import { SelectField } from '@/components/ui/SelectField';
 import { TextButton } from '@/components/ui/TextButton';
@@ -54,24 +54,18 @@ export function FlySection(): ReactElement {
         }
         onPress={() => setIsPickerOpen(true)}
       />
-      <Field label="Presentation">
-        <View
-          role="radiogroup"
-          aria-label="Presentation"
-          className="flex-row flex-wrap gap-x-2"
-        >
-          {presentationSchema.options.map((type) => (
-            <Chip
-              key={type}
-              label={PRESENTATION_LABELS[type]}
-              isSelected={type === presentation.value}
-              onPress={() =>
-                presentation.onChange(type === presentation.value ? null : type)
-              }
-            />
-          ))}
-        </View>
-      </Field>
+      <ChipField label="Presentation">
+        {presentationSchema.options.map((type) => (
+          <Chip
+            key={type}
+            label={PRESENTATION_LABELS[type]}
+            isSelected={type === presentation.value}
+            onPress={() =>
+              presentation.onChange(type === presentation.value ? null : type)
+            }
+          />
+        ))}
+      </ChipField>
       {isPickerOpen && (
         <FlyPickerSheet
           onSelect={selectFly}

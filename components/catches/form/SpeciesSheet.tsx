@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { Illustration } from '@/components/ui/Illustration';
+import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useRecords } from '@/hooks/useRecords';
 import {
@@ -10,7 +11,6 @@ import {
 import { nameSchema } from '@/lib/domain/records/fields';
 
 import { getSpeciesPicture } from '../getSpeciesPicture';
-import { OptionSheet, type Option } from '../OptionSheet';
 
 interface Props {
   species: string;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OptionSheet } from '@/components/catches/OptionSheet';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { REGION_LABELS, type Region } from '@/lib/domain/hatches/region';
 
 import { REGION_OPTIONS } from '../region/regionOptions';

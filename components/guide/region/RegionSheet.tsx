@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { OptionSheet } from '@/components/catches/OptionSheet';
 import { Button } from '@/components/ui/Button';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useLocateRegion, useRegion } from '@/hooks/useRegion';
 
 import { LocateNotice } from './LocateNotice';

@@ -1,4 +1,4 @@
-import type { Option } from '@/components/catches/OptionSheet';
+import type { Option } from '@/components/ui/OptionSheet';
 import {
   REGION_LABELS,
   regionSchema,

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { INSECT_THUMBNAILS } from '@/assets/illustrations/insects';
 import { getSpeciesPicture } from '@/components/catches/getSpeciesPicture';
+import { SpecimenThumbnail } from '@/components/guide/SpecimenThumbnail';
 import { RecordPhoto } from '@/components/photos/RecordPhoto';
-import { Illustration } from '@/components/ui/Illustration';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useHatchInsect } from '@/hooks/useHatchInsect';
 import { useNow } from '@/hooks/useNow';
@@ -19,7 +18,6 @@ import type { Catch } from '@/lib/domain/records/catch';
 import type { Hatch } from '@/lib/domain/records/hatch';
 import { INTENSITY_LABELS } from '@/lib/domain/reports/guideReport';
 import type { ListedReport } from '@/lib/domain/reports/reportQueue';
-import { getSpecimenKey } from '@/lib/domain/specimen';
 import { formatAtOffset } from '@/lib/domain/time';
 
 import { ItemCard, PICTURE_CLASS, type ItemCardProps } from './ItemCard';
@@ -40,10 +38,7 @@ function ReportItemCard({
       title={formatSpecimen(useCatalog(), report)}
       detail={`${INTENSITY_LABELS[report.intensity]} · ${age}`}
       picture={
-        <Illustration
-          source={INSECT_THUMBNAILS[getSpecimenKey(report)]}
-          className={PICTURE_CLASS}
-        />
+        <SpecimenThumbnail specimen={report} className={PICTURE_CLASS} />
       }
     />
   );

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Field, type FieldProps } from '@/components/ui/Field';
+import { Field, type FieldProps } from './Field';
 
 interface Props extends PropsWithChildren, FieldProps {
   role?: 'radiogroup' | 'group';

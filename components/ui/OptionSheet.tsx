@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ChoiceCard } from '@/components/ui/ChoiceCard';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { ChoiceCard } from './ChoiceCard';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 export interface Option<Value> {
   value: Value;
