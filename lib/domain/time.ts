@@ -48,3 +48,8 @@ export function formatAtOffset(
   const wallClockTime = getWallClockTime(instant, utcOffsetMinutes);
   return format(new UTCDate(wallClockTime), pattern);
 }
+
+/** Returns text such as "3 PM". Both 0 and 24 are "12 AM". */
+export function formatHour(hour: number): string {
+  return `${hour % 12 || 12} ${hour % 24 < 12 ? 'AM' : 'PM'}`;
+}

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,22 +7,12 @@ import { useDisplayUnits } from '@/hooks/useSession';
 import { BODY_COLOR_LABELS } from '@/lib/domain/angling';
 import { formatHookSizeRange } from '@/lib/domain/catalog/hookSize';
 import type { NamedHatch } from '@/lib/domain/catalog/namedHatch';
-import { convertFromStored, QUANTITY_UNITS } from '@/lib/domain/units/units';
-import type { DisplayUnits } from '@/lib/domain/user';
+import { formatHour } from '@/lib/domain/time';
+import { formatTemperatureRange } from '@/lib/domain/units/format';
 
 function formatHours({ startHour, endHour }: NamedHatch): string {
   // `endHour` is inclusive, so activity ends when the next hour starts.
-  return [startHour, endHour + 1]
-    .map((hour) => format(new Date(2000, 0, 1, hour), 'h a'))
-    .join('–');
-}
-
-function formatWaterTemps(hatch: NamedHatch, units: DisplayUnits): string {
-  const unit = QUANTITY_UNITS.temperature[units];
-  const limits = [hatch.minWaterTempC, hatch.maxWaterTempC].map((tempC) =>
-    Math.round(convertFromStored(tempC, unit))
-  );
-  return `${limits.join('–')} ${unit.symbol}`;
+  return `${formatHour(startHour)}–${formatHour(endHour + 1)}`;
 }
 
 export function HatchFacts({ hatch }: { hatch: NamedHatch }): ReactElement {
@@ -32,7 +21,14 @@ export function HatchFacts({ hatch }: { hatch: NamedHatch }): ReactElement {
     { label: 'Hook size', value: formatHookSizeRange(hatch.hookSizeRange) },
     { label: 'Body color', value: BODY_COLOR_LABELS[hatch.color] },
     { label: 'Time of day', value: formatHours(hatch) },
-    { label: 'Water', value: formatWaterTemps(hatch, units) },
+    {
+      label: 'Water',
+      value: formatTemperatureRange(
+        hatch.minWaterTempC,
+        hatch.maxWaterTempC,
+        units
+      ),
+    },
   ];
 
   return (

@@ -2,8 +2,7 @@ import type { z } from 'zod';
 
 import type { FieldResult } from '@/lib/domain/feeds/conditions';
 import type { SourceStation } from '@/lib/domain/records/catch';
-
-import { roundToTenth } from './rounding';
+import { roundToDigits } from '@/lib/domain/units/units';
 
 export const NO_DATA: FieldResult<never> = { status: 'no_data', reason: null };
 export const FAILED: FieldResult<never> = { status: 'failed' };
@@ -18,6 +17,6 @@ export function createFieldResult<Value>(
   return {
     status: 'available',
     value,
-    station: { name, distanceKm: roundToTenth(distanceKm) },
+    station: { name, distanceKm: roundToDigits(distanceKm, 1) },
   };
 }

@@ -3,10 +3,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { ConditionsRequest } from '@/lib/domain/feeds/conditions';
 import { getCellId } from '@/lib/domain/feeds/gridCell';
 import { listByDistance } from '@/lib/domain/feeds/nearest';
+import { roundToDigits } from '@/lib/domain/units/units';
 
 import { getCachedValue, getPeriodMaxAgeMs } from './cache';
 import { getPeriodAround, type Period } from './period';
-import { roundToTenth } from './rounding';
 import type { FeedSettings } from './settings';
 import { fetchGhcnhReports, fetchGhcnhSites } from './weather/ghcnh';
 import { fetchMetarStations } from './weather/metar';
@@ -29,8 +29,8 @@ async function getRecentWeather(
   now: number
 ): Promise<WeatherConditions> {
   const center = {
-    lat: roundToTenth(request.lat),
-    lon: roundToTenth(request.lon),
+    lat: roundToDigits(request.lat, 1),
+    lon: roundToDigits(request.lon, 1),
   };
   const period = getReportPeriod(request.instant);
   const stations = await getCachedValue(

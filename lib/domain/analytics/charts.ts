@@ -11,9 +11,9 @@ import {
   type Catch,
   type PressureTrend,
 } from '../records/catch';
-import { getHourAtOffset } from '../time';
+import { formatHour, getHourAtOffset } from '../time';
+import { formatTemperatureRange } from '../units/format';
 import type { DisplayUnits } from '../user';
-import { formatHour, formatTemperatureRange } from './labels';
 
 export type BarKey = string | number;
 

@@ -1,8 +1,8 @@
 import { formatFishCount } from '../catches/formatCatch';
 import { rankCatchGroups } from '../catches/groupCatches';
 import type { Catch } from '../records/catch';
+import { formatHour } from '../time';
 import type { Bar, BarKey, Chart, Charts } from './charts';
-import { formatHour } from './labels';
 
 /** The least number of catches in a bar that supports a finding. */
 export const MIN_SAMPLE_SIZE = 8;

@@ -72,3 +72,16 @@ export function formatMeasurement(
     ? formatPoundsAndOunces(storedValue)
     : `${formatNumber(storedValue, unit)} ${unit.symbol}`;
 }
+
+/** Returns whole degrees, such as "50–54 °F" or "-2 to 0 °C". */
+export function formatTemperatureRange(
+  minC: number,
+  maxC: number,
+  units: DisplayUnits
+): string {
+  const unit = QUANTITY_UNITS.temperature[units];
+  const [min, max] = [minC, maxC].map((limitC) =>
+    Math.round(convertFromStored(limitC, unit))
+  );
+  return `${min}${min < 0 ? ' to ' : '–'}${max} ${unit.symbol}`;
+}

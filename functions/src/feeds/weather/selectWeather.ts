@@ -9,9 +9,9 @@ import {
   conditionsSchema,
   type PressureTrend,
 } from '@/lib/domain/records/catch';
+import { roundToDigits } from '@/lib/domain/units/units';
 
 import { createFieldResult, NO_DATA } from '../fieldResult';
-import { roundToTenth } from '../rounding';
 import type { WeatherReport, WeatherStation } from './weatherStation';
 
 const MAX_REPORT_OFFSET_MS = 90 * millisecondsInMinute;
@@ -56,7 +56,7 @@ function getPressureTrend(
       );
     if (!earlier) continue;
 
-    const changeHpa = roundToTenth(current.value - earlier.value);
+    const changeHpa = roundToDigits(current.value - earlier.value, 1);
     if (Math.abs(changeHpa) <= MAX_STEADY_CHANGE_HPA) return 'steady';
     return changeHpa > 0 ? 'rising' : 'falling';
   }

@@ -1,3 +1,0 @@
-export function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
-}
