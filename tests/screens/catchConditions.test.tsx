@@ -39,7 +39,7 @@ test('an iced gauge leaves the flow empty and says why', async () => {
   expect(screen.getByLabelText('Flow')).toHaveDisplayValue('');
 });
 
-test('Retry fills the fields whose feed was down', async () => {
+test('Retry fills the fields whose feed failed', async () => {
   const area = await reserveTestArea();
   await setFeedFailure(area, 'usgs', 503);
   await openOnlineForm({ location: { ...area, accuracyM: 5 } });
@@ -75,7 +75,7 @@ test('returning to the automatic value discards invalid text', async () => {
   });
 });
 
-test('Save does not wait for a request that never answers', async () => {
+test('Save does not wait for a request that never resolves', async () => {
   const { services, setOnline } = await openOnlineForm({ isOnline: false });
   const fetchSpy = jest
     .spyOn(globalThis, 'fetch')

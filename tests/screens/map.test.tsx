@@ -303,7 +303,7 @@ describe('Guide', () => {
     return { guide, location };
   }
 
-  test('an open map picks up a new report', async () => {
+  test('an open map polls for a new report', async () => {
     const { guide, location } = await renderMapWithReport();
 
     await guide.postReport({
