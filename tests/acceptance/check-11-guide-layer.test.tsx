@@ -16,7 +16,7 @@ let guide;
 let location;
 beforeEach(async () => {
   guide = await connectReportClient();
-  location = await reserveReportArea(guide);
+  location = await reserveReportArea();
 });
 
 test('another user sees the report that a guide posted', async () => {

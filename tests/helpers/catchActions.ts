@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from './renderApp';
-import { readStoredRecords } from './storedRecords';
+import { expectStoredRecord } from './storedRecords';
 
 const SAVE_LABEL = /^Save (catch|changes)$/;
 
@@ -11,13 +11,8 @@ export async function submitCatchForm() {
   await waitFor(() => expect(screen.queryAllByText(SAVE_LABEL).length).toBe(0));
 }
 
-/** Waits until the device stores exactly one catch, which matches `expectedFields`. */
 export function expectStoredCatch(services, expectedFields) {
-  return waitFor(async () =>
-    expect(await readStoredRecords(services, 'catches')).toMatchObject([
-      expectedFields,
-    ])
-  );
+  return expectStoredRecord(services, 'catches', expectedFields);
 }
 
 /** Opens the picker of the date or time chip `chipName`, and picks the UTC fields of `wallClockTime`. */

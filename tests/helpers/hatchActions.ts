@@ -2,7 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { RISE_LABELS } from '@/lib/domain/angling';
 
-import { enterText, pressButton, pressControl } from './renderApp';
+import { createHatchInputs } from './factories/hatch';
+import { enterText, pressButton, pressControl, renderApp } from './renderApp';
+
+export function openHatch(options = {}) {
+  return renderApp('/hatches/hatch-1', {
+    login: 'subscriber',
+    isOnline: false,
+    records: createHatchInputs(),
+    ...options,
+  });
+}
 
 export async function rematchHatch(riseLabel) {
   await pressButton('Re-match');

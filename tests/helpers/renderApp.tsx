@@ -46,6 +46,10 @@ export async function renderApp(path = '/', options: Options = {}) {
   };
 }
 
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
 /** Waits until a control is enabled, then presses it. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name, disabled: false });

@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 /** Reads the records of `collection` from the device's storage, without tombstones. */
 export async function readStoredRecords({ storage }, collection) {
   const keys = await storage.getAllKeys();
@@ -14,4 +16,13 @@ export function failRecordWrites({ storage }) {
   return jest
     .spyOn(storage, 'multiSet')
     .mockRejectedValue(new Error('database or disk is full'));
+}
+
+/** Waits until the device stores exactly one record in `collection`, which matches `expectedFields`. */
+export function expectStoredRecord(services, collection, expectedFields) {
+  return waitFor(async () =>
+    expect(await readStoredRecords(services, collection)).toMatchObject([
+      expectedFields,
+    ])
+  );
 }

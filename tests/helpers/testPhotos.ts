@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 
+import { createJpegDataUri } from '@/functions/src/secondOpinion/inference/sharpImageEditor';
 import { BRAND_COLORS } from '@/lib/theme/tokens';
 
 export const NYMPH_ILLUSTRATION_PATH =
@@ -17,5 +18,5 @@ export function loadBlurredPhoto() {
 }
 
 export async function createDataUri(photo) {
-  return `data:image/jpeg;base64,${(await photo.toBuffer()).toString('base64')}`;
+  return createJpegDataUri(await photo.toBuffer());
 }

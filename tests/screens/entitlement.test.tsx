@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
 import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { requestTestUser } from '@/dev/scenario';
 import { COLLECTION_NAMES } from '@/lib/domain/records/collections';
 import { getMonthKey } from '@/lib/domain/subscription/usage';
+import { addDaysToNow } from '@/tests/helpers/addDaysToNow';
 import { createUsageValues } from '@/tests/helpers/factories/usage';
 import {
   pressButton,
@@ -16,8 +16,6 @@ import { SAMPLE_RECORDS } from '@/tests/helpers/sync/sampleRecords';
 const RESULT_PATH =
   '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
 const OFFLINE = { isOnline: false };
-
-const addDaysToNow = (dayCount) => Date.now() + dayCount * millisecondsInDay;
 
 async function restartAfterDays(
   { services, restartApp },

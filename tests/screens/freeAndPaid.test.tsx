@@ -20,7 +20,7 @@ function renderAsFreeUser(path, scenario = {}) {
   return renderApp(path, { login: 'expired', ...scenario });
 }
 
-async function subscribeThrough(lockedButtonName) {
+async function subscribeFromLockedButton(lockedButtonName) {
   await pressButton(lockedButtonName);
   await pressButton('Subscribe');
 }
@@ -33,7 +33,7 @@ describe('Identifications', () => {
   test('a fourth in one month needs a subscription', async () => {
     await renderAsFreeUser('/', { storedValues: createUsageValues(3) });
 
-    await subscribeThrough('Identify');
+    await subscribeFromLockedButton('Identify');
     await pressButton('Manual Selection');
     await pressButton('Mayfly dun');
     await chooseRise('Sipping');
@@ -48,7 +48,7 @@ describe('Match Result', () => {
     await expectLabel('Sparkle Dun #18');
     expect(screen.queryByText(/row [A-Z], slot/)).toBeNull();
 
-    await subscribeThrough('Find in box');
+    await subscribeFromLockedButton('Find in box');
 
     await expectLabel('Sparkle Dun #18, Box 2, row C, slot 4');
   });
@@ -86,7 +86,7 @@ describe('Hatch Log', () => {
     });
     await pressButton(/^Mayfly dun/);
 
-    await subscribeThrough('Re-match');
+    await subscribeFromLockedButton('Re-match');
 
     await expectLabel('Show my flies');
   });
@@ -94,7 +94,7 @@ describe('Hatch Log', () => {
   test('saving needs a subscription', async () => {
     await renderAsFreeUser(OLIVE_DUN_MATCH_PATH);
 
-    await subscribeThrough('Save to Hatch Log');
+    await subscribeFromLockedButton('Save to Hatch Log');
     await pressButton('Save to Hatch Log');
 
     await expectLabel('View in Hatch Log');
@@ -121,7 +121,7 @@ describe('Catch Log', () => {
   test('search needs a subscription', async () => {
     await renderAsFreeUser('/journal?section=catches', { records });
 
-    await subscribeThrough('Unlock search and filters');
+    await subscribeFromLockedButton('Unlock search and filters');
 
     await expectLabel('Search your catches');
   });
@@ -131,7 +131,7 @@ describe('Catch Log', () => {
     await expectLabel('Fish landed: 1');
     expect(screen.queryByText('By fly')).toBeNull();
 
-    await subscribeThrough('Unlock Analytics');
+    await subscribeFromLockedButton('Unlock Analytics');
 
     expect(await screen.findByText('By fly')).toBeOnTheScreen();
   });
@@ -147,12 +147,12 @@ describe('Map', () => {
 
   test('the Guide layer needs a subscription', async () => {
     const guide = await connectReportClient();
-    const location = await reserveReportArea(guide);
+    const location = await reserveReportArea();
     await guide.postReport(location);
     await renderAsFreeUser('/map', { location });
     await toggleLayer('Guide');
 
-    await subscribeThrough('Unlock guide reports');
+    await subscribeFromLockedButton('Unlock guide reports');
 
     await expectLabel('Guide report: Mayfly dun');
   });
@@ -171,7 +171,7 @@ describe('Learn', () => {
     await renderAsFreeUser('/learn/blood');
     await pressButton('Next step');
 
-    await subscribeThrough('Unlock the next step');
+    await subscribeFromLockedButton('Unlock the next step');
     await pressButton('Next step');
 
     await expectLabel(/^Step 3 of 6/);

@@ -1,10 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 
 import { NO_LOCATION } from '@/lib/domain/records/fields';
+import { emitForegroundEvent } from '@/tests/helpers/emitForegroundEvent';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
+import { OLIVE_DUN_MATCH_PATH } from '@/tests/helpers/flyBoxActions';
 import {
   getMatchHeadings,
   submitCoordinates,
@@ -20,6 +22,7 @@ import {
   renderApp,
 } from '@/tests/helpers/renderApp';
 import {
+  expectStoredRecord,
   failRecordWrites,
   readStoredRecords,
 } from '@/tests/helpers/storedRecords';
@@ -33,10 +36,10 @@ const PHOTO_TIME = {
 let services;
 
 async function openMatchResult(options = {}) {
-  ({ services } = await renderApp(
-    '/identify/result?insectId=mayfly&stage=dun&riseType=sipping&hookSize=18&color=olive',
-    { ...SUBSCRIBER, ...options }
-  ));
+  ({ services } = await renderApp(OLIVE_DUN_MATCH_PATH, {
+    ...SUBSCRIBER,
+    ...options,
+  }));
   await screen.findByText('Tie this on');
 }
 
@@ -63,11 +66,7 @@ async function addSplashyMatch() {
 }
 
 function expectStoredHatch(expectedFields) {
-  return waitFor(async () =>
-    expect(await readStoredRecords(services, 'hatches')).toMatchObject([
-      expectedFields,
-    ])
-  );
+  return expectStoredRecord(services, 'hatches', expectedFields);
 }
 
 describe('Save to Hatch Log', () => {
@@ -187,11 +186,7 @@ describe('the position', () => {
     await screen.findByRole('button', { name: 'Open Settings' });
 
     location.hasPermission.mockResolvedValue(true);
-    await act(async () =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener('active'))
-    );
+    await emitForegroundEvent();
     await screen.findByText('Finding you…');
     await act(async () => location.emitFix());
 

@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createRemoteRecords } from '@/lib/api/records';
+import { emitForegroundEvent } from '@/tests/helpers/emitForegroundEvent';
 import { pressButton, renderApp } from '@/tests/helpers/renderApp';
 import { createFailedSyncScenario } from '@/tests/helpers/sync/createFailedSyncScenario';
 import { createMemoryMediaStore } from '@/tests/helpers/sync/memoryMediaStore';
@@ -103,11 +104,7 @@ it("pulls another device's record when the app returns to the foreground", async
     { collection: 'catches', record },
   ]);
 
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-      .calls)
-      listener('active');
-  });
+  await emitForegroundEvent();
 
   await waitFor(async () =>
     expect(await services.storage.getAllKeys()).toContain(

@@ -7,6 +7,7 @@ import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { submitCoordinates } from '@/tests/helpers/hatchActions';
 import {
   enterText,
+  findButton,
   pressButton,
   pressControl,
   renderApp,
@@ -21,10 +22,6 @@ jest.mock('expo-linking', () => ({
 
 function openOffline(path, records = [], options = {}) {
   return renderApp(path, { isOnline: false, records, ...options });
-}
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
 }
 
 describe('Waters', () => {

@@ -2,19 +2,10 @@ import { requestTestUser } from '@/dev/scenario';
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
+import { clickButton, setOnline } from '@/tests/helpers/pageActions';
 import { createCatchInputs } from '@/tests/helpers/sync/sampleRecords';
 
 const records = createCatchInputs(12);
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function goOnline(page) {
-  return page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: true })
-  );
-}
 
 test('Account for a subscriber, then signed out', async ({ page }) => {
   await openApp(page, '/account', {
@@ -24,16 +15,16 @@ test('Account for a subscriber, then signed out', async ({ page }) => {
   });
   await captureScreen(page, 'account-offline');
 
-  await pressButton(page, 'Sign out');
+  await clickButton(page, 'Sign out');
   await captureScreen(page, 'account-sign-out');
-  await pressButton(page, 'Cancel');
+  await clickButton(page, 'Cancel');
 
-  await goOnline(page);
+  await setOnline(page, true);
   await page.getByText('Everything is backed up').waitFor();
   await captureScreen(page, 'account');
 
-  await pressButton(page, 'Sign out');
-  await pressButton(page, 'Yes, sign out');
+  await clickButton(page, 'Sign out');
+  await clickButton(page, 'Yes, sign out');
   await captureScreen(page, 'account-signed-out');
 });
 
@@ -47,10 +38,10 @@ test('a guide with a long name and a revoked session', async ({ page }) => {
   await page.evaluate(() => window.preview.services.firebase.auth.signOut());
   await captureScreen(page, 'account-revoked');
 
-  await pressButton(page, 'Delete account');
+  await clickButton(page, 'Delete account');
   await captureScreen(page, 'account-delete-free');
-  await pressButton(page, 'Delete my account');
-  await pressButton(page, 'Delete everything');
+  await clickButton(page, 'Delete my account');
+  await clickButton(page, 'Delete everything');
   await page.getByText('Sign in to finish').waitFor();
   await captureScreen(page, 'account-delete-sign-in');
 });
@@ -61,17 +52,17 @@ test('account deletion', async ({ page }) => {
     subWillRenew: true,
   });
   await openApp(page, '/account', { login, isOnline: false, records });
-  await pressButton(page, 'Delete account');
+  await clickButton(page, 'Delete account');
   await captureScreen(page, 'account-delete');
 
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete my account');
   await captureScreen(page, 'account-delete-confirm');
 
   await page.evaluate(() => {
     window.preview.services.files.listFiles = () =>
       new Promise((_, reject) => (window.failWipe = reject));
   });
-  await pressButton(page, 'Delete everything');
+  await clickButton(page, 'Delete everything');
   await captureScreen(page, 'account-delete-wiping');
   await page.evaluate(() => {
     window.failWipe(new Error('I/O error'));
@@ -79,16 +70,16 @@ test('account deletion', async ({ page }) => {
   });
   await captureScreen(page, 'account-delete-failed');
 
-  await pressButton(page, 'Try again');
+  await clickButton(page, 'Try again');
   await captureScreen(page, 'account-delete-offline');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await captureScreen(page, 'account-deletion-pending');
-  await pressButton(page, 'Details');
+  await clickButton(page, 'Details');
 
   const heldRequest = new Promise((resolve) =>
     page.route('**/deleteAccount', resolve, { times: 1 })
   );
-  await goOnline(page);
+  await setOnline(page, true);
   await captureScreen(page, 'account-delete-sending');
   await (await heldRequest).continue();
   await page.getByText('Your account is deleted').waitFor();

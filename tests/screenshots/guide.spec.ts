@@ -7,14 +7,11 @@ import {
   SCENARIO_TIME_ZONE,
 } from '@/tests/helpers/hatchScenarios';
 import { openApp } from '@/tests/helpers/openApp';
+import { clickButton } from '@/tests/helpers/pageActions';
 
 const APRIL = createAfternoonScenario(4);
 
 test.use({ timezoneId: SCENARIO_TIME_ZONE });
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 test('likely hatches and the region picker', async ({ page }) => {
   await openApp(page, '/', {
@@ -83,7 +80,7 @@ test('Bug Guide', async ({ page }) => {
   await clickButton(page, /^Mayfly/);
   await page.getByRole('tab', { name: 'Dun' }).click();
   await captureScreen(page, 'insect');
-  await clickButton(page, /^Back$/);
+  await clickButton(page, 'Back');
   await clickButton(page, /^Scud/);
   await captureScreen(page, 'insect-single-stage');
 });

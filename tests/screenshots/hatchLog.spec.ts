@@ -6,7 +6,7 @@ import { captureScreen } from '@/tests/helpers/captureScreen';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { openApp } from '@/tests/helpers/openApp';
-import { clickButton } from '@/tests/helpers/pageActions';
+import { clickButton, setOnline } from '@/tests/helpers/pageActions';
 import { pickGalleryPhoto } from '@/tests/helpers/pickGalleryPhoto';
 import { reloadWithPendingRead } from '@/tests/helpers/reloadWithPendingRead';
 import {
@@ -96,9 +96,7 @@ test('Hatch Log, detail and re-match', async ({ page }) => {
   await captureScreen(page, 'hatch-detail-incomplete');
 
   await clickButton(page, 'Back');
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: true })
-  );
+  await setOnline(page, true);
   await page.getByText('Synced').first().waitFor();
   await captureScreen(page, 'hatch-log');
 

@@ -5,11 +5,8 @@ import {
   createTutorial,
 } from '@/tests/helpers/factories/tutorial';
 import { openApp } from '@/tests/helpers/openApp';
+import { clickButton, setOnline } from '@/tests/helpers/pageActions';
 import { waitForPlayback } from '@/tests/helpers/waitForPlayback';
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function pauseVideoAt(page, timeSeconds) {
   await waitForPlayback(page);
@@ -27,7 +24,7 @@ test('Learn for a subscriber', async ({ page }) => {
   await pauseVideoAt(page, 19.4);
   await captureScreen(page, 'learn-player');
 
-  await clickButton(page, /^Back$/);
+  await clickButton(page, 'Back');
   await page.getByRole('radio', { name: 'Seasons' }).click();
   await captureScreen(page, 'learn-seasons');
 
@@ -73,19 +70,17 @@ test('Learn with published tutorials', async ({ page }) => {
   await clickButton(page, /^Micro swivel/);
   await captureScreen(page, 'learn-published-locked');
 
-  await clickButton(page, /^Back$/);
+  await clickButton(page, 'Back');
   await clickButton(page, /^Ring and dropper/);
   await captureScreen(page, 'learn-update-required');
 
-  await clickButton(page, /^Back$/);
+  await clickButton(page, 'Back');
   await clickButton(page, /^Adding a tippet ring/);
   await captureScreen(page, 'learn-download-offline');
 
   const heldRoutes = [];
   await page.route(/documents:batchGet/, (route) => heldRoutes.push(route));
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: true })
-  );
+  await setOnline(page, true);
   await page.getByText('Getting the animation').waitFor();
   await captureScreen(page, 'learn-downloading');
 

@@ -4,6 +4,7 @@ import { createCatchInput } from '@/tests/helpers/factories/catch';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { openApp } from '@/tests/helpers/openApp';
+import { setOnline } from '@/tests/helpers/pageActions';
 
 const JOURNAL = [
   createWaterInput(),
@@ -144,9 +145,7 @@ test('signed out and offline', async ({ page }) => {
   await openMap(page, { login: undefined });
   await captureScreen(page, 'map-signed-out');
 
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: false })
-  );
+  await setOnline(page, false);
   await captureScreen(page, 'map-offline');
 });
 

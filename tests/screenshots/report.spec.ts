@@ -1,6 +1,7 @@
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
+import { setOnline } from '@/tests/helpers/pageActions';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 
@@ -29,9 +30,7 @@ test('report pin picker and errors', async ({ page }) => {
   await captureScreen(page, 'pin-picker-map');
 
   await clickButton(page, 'Remove pin');
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: false })
-  );
+  await setOnline(page, false);
   await clickButton(page, 'Post report');
   await captureScreen(page, 'report-errors-offline');
 });

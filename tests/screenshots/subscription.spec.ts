@@ -1,13 +1,12 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import { requestTestUser } from '@/dev/scenario';
+import { addDaysToNow } from '@/tests/helpers/addDaysToNow';
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { createUsageValues } from '@/tests/helpers/factories/usage';
 import { openApp } from '@/tests/helpers/openApp';
+import { setOnline } from '@/tests/helpers/pageActions';
 import { requestKitCode } from '@/tests/helpers/subscriptions';
 
-const addDaysToNow = (dayCount) => Date.now() + dayCount * millisecondsInDay;
 const clickButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).click();
 
@@ -35,9 +34,7 @@ test('paywall offline, then signed out', async ({ page }) => {
   await openApp(page, '/paywall?feature=tutorials', { isOnline: false });
   await captureScreen(page, 'paywall-offline');
 
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: true })
-  );
+  await setOnline(page, true);
   await captureWithText(page, '$29.99', 'paywall-signed-out');
 });
 

@@ -3,6 +3,7 @@ import { COLLECTION_NAMES } from '@/lib/domain/records/collections';
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
+import { setOnline } from '@/tests/helpers/pageActions';
 import { createFailedSyncScenario } from '@/tests/helpers/sync/createFailedSyncScenario';
 import { SAMPLE_RECORDS } from '@/tests/helpers/sync/sampleRecords';
 
@@ -22,9 +23,7 @@ test('Sync from offline to backed up', async ({ page }) => {
 
   const firestoreUrl = new RegExp(`:${PORTS.firestore}/`);
   await page.route(firestoreUrl, (route) => route.abort());
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: true })
-  );
+  await setOnline(page, true);
   await page.getByText("Can't reach Riseform").waitFor();
   await captureScreen(page, 'sync-unreachable');
 

@@ -2,6 +2,7 @@ import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
 import { openSignInPopup } from '@/tests/helpers/openSignInPopup';
+import { setOnline } from '@/tests/helpers/pageActions';
 
 test('the welcome screen in each state', async ({ page }) => {
   await openApp(page, '/', { isFirstLaunch: true });
@@ -24,8 +25,6 @@ test('the welcome screen in each state', async ({ page }) => {
   await page.getByText("Can't reach Riseform").waitFor();
   await captureScreen(page, 'welcome-unreachable');
 
-  await page.evaluate(() =>
-    window.preview.services.connectivity.setConnection({ isOnline: false })
-  );
+  await setOnline(page, false);
   await captureScreen(page, 'welcome-offline');
 });

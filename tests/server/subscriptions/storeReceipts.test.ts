@@ -1,11 +1,8 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
+import { addDaysToNow } from '@/tests/helpers/addDaysToNow';
 import { connectUser, savePurchase } from '@/tests/helpers/subscriptions';
 
 const NOT_FOUND = { code: 'functions/not-found' };
 const OTHER_OWNER = { code: 'functions/already-exists' };
-
-const addDaysToNow = (dayCount) => Date.now() + dayCount * millisecondsInDay;
 
 let api;
 beforeEach(async () => {
