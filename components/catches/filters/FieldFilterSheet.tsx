@@ -5,7 +5,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { useRecords } from '@/hooks/useRecords';
 import { formatFishCount } from '@/lib/domain/catches/formatCatch';
-import { rankCatchGroups } from '@/lib/domain/catches/groupCatches';
+import { rankCatchGroups } from '@/lib/domain/catches/rankCatchGroups';
 import type { Catch } from '@/lib/domain/records/catch';
 
 import { CatchFlyPicture } from '../CatchFlyPicture';

@@ -1,5 +1,6 @@
 import { getCatchYear } from '../catches/dateRange';
-import { groupCatches, rankCatchGroups } from '../catches/groupCatches';
+import { rankCatchGroups } from '../catches/rankCatchGroups';
+import { groupByKey } from '../grouping';
 import {
   MOON_PHASE_LABELS,
   moonPhaseSchema,
@@ -77,7 +78,7 @@ function createWaterTempBars(
   catches: readonly Catch[],
   units: DisplayUnits
 ): Bar<number>[] {
-  const groups = groupCatches(catches, ({ waterTempC }) =>
+  const groups = groupByKey(catches, ({ waterTempC }) =>
     waterTempC === null
       ? null
       : Math.floor(waterTempC / BAND_WIDTH_C) * BAND_WIDTH_C
@@ -95,7 +96,7 @@ function createWaterTempBars(
 function createPressureTrendBars(
   catches: readonly Catch[]
 ): Bar<PressureTrend>[] {
-  const groups = groupCatches(catches, ({ pressureTrend }) => pressureTrend);
+  const groups = groupByKey(catches, ({ pressureTrend }) => pressureTrend);
   return createBars(
     groups,
     pressureTrendSchema.options,
@@ -104,7 +105,7 @@ function createPressureTrendBars(
 }
 
 function createMoonPhaseBars(catches: readonly Catch[]): Bar<MoonPhase>[] {
-  const groups = groupCatches(catches, ({ moonPhase }) => moonPhase);
+  const groups = groupByKey(catches, ({ moonPhase }) => moonPhase);
   return createBars(
     groups,
     moonPhaseSchema.options,
@@ -113,14 +114,14 @@ function createMoonPhaseBars(catches: readonly Catch[]): Bar<MoonPhase>[] {
 }
 
 function createHourBars(catches: readonly Catch[]): Bar<number>[] {
-  const groups = groupCatches(catches, ({ caughtAt, utcOffsetMinutes }) =>
+  const groups = groupByKey(catches, ({ caughtAt, utcOffsetMinutes }) =>
     getHourAtOffset(caughtAt, utcOffsetMinutes)
   );
   return createBars(groups, HOURS, formatHour);
 }
 
 function createSeasonBars(catches: readonly Catch[]): Bar<number>[] {
-  const groups = groupCatches(catches, getCatchYear);
+  const groups = groupByKey(catches, getCatchYear);
   return createBars(
     groups,
     [...groups.keys()].sort((left, right) => right - left),

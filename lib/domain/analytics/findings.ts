@@ -1,5 +1,5 @@
 import { formatFishCount } from '../catches/formatCatch';
-import { rankCatchGroups } from '../catches/groupCatches';
+import { rankCatchGroups } from '../catches/rankCatchGroups';
 import type { Catch } from '../records/catch';
 import { formatHour } from '../time';
 import type { Bar, BarKey, Chart, Charts } from './charts';

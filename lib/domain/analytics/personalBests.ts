@@ -1,4 +1,4 @@
-import { rankCatchGroups } from '../catches/groupCatches';
+import { rankCatchGroups } from '../catches/rankCatchGroups';
 import type { Catch } from '../records/catch';
 
 export interface PersonalBest {

@@ -1,5 +1,5 @@
 import { getCatchDayIndex } from '../catches/dateRange';
-import { groupCatches } from '../catches/groupCatches';
+import { groupByKey } from '../grouping';
 import type { Catch } from '../records/catch';
 
 export interface Totals {
@@ -12,7 +12,7 @@ export interface Totals {
 
 export function computeTotals(catches: readonly Catch[]): Totals {
   const dailyCounts = Array.from(
-    groupCatches(catches, getCatchDayIndex).values(),
+    groupByKey(catches, getCatchDayIndex).values(),
     (group) => group.length
   );
   return {

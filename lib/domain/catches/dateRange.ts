@@ -1,12 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
-import { getDayIndex } from '../journal/journalRows';
+import { formatDay, getDayIndex } from '../journal/journalRows';
 import type { Catch } from '../records/catch';
-import {
-  formatAtOffset,
-  getDeviceUtcOffsetMinutes,
-  getWallClockTime,
-} from '../time';
+import { getDeviceUtcOffsetMinutes, getWallClockTime } from '../time';
 
 const RECENT_DAY_COUNTS = [7, 30];
 
@@ -52,9 +46,7 @@ export function createCustomRange(dayIndexes: readonly number[]): DateRange {
   const firstDayIndex = Math.min(...dayIndexes);
   const lastDayIndex = Math.max(...dayIndexes);
   const label = [...new Set([firstDayIndex, lastDayIndex])]
-    .map((dayIndex) =>
-      formatAtOffset(dayIndex * millisecondsInDay, 0, 'MMM d, yyyy')
-    )
+    .map((dayIndex) => formatDay(dayIndex, 'MMM d, yyyy'))
     .join(' – ');
   return { label, firstDayIndex, lastDayIndex };
 }

@@ -1,6 +1,6 @@
 import type { Catch } from '../records/catch';
 import { matchesSearch, normalizeName } from '../search';
-import { rankCatchGroups } from './groupCatches';
+import { rankCatchGroups } from './rankCatchGroups';
 
 /** The species that have an illustration, the most commonly caught first. */
 export const SPECIES_NAMES = [

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { groupByKey } from '../grouping';
 import { formatAtOffset, getWallClockTime } from '../time';
 
 export interface JournalRecord {
@@ -27,13 +28,9 @@ export function createJournalRows<Entry extends JournalRecord>(
   records: readonly Entry[],
   getInstant: (record: Entry) => number
 ): JournalRow<Entry>[] {
-  const recordsByDay = new Map<number, Entry[]>();
-  for (const record of records) {
-    const dayIndex = getDayIndex(getInstant(record), record.utcOffsetMinutes);
-    const dayRecords = recordsByDay.get(dayIndex);
-    if (dayRecords) dayRecords.push(record);
-    else recordsByDay.set(dayIndex, [record]);
-  }
+  const recordsByDay = groupByKey(records, (record) =>
+    getDayIndex(getInstant(record), record.utcOffsetMinutes)
+  );
 
   const rows: JournalRow<Entry>[] = [];
   const days = Array.from(recordsByDay, ([dayIndex, dayRecords]) => ({
@@ -49,7 +46,7 @@ export function createJournalRows<Entry extends JournalRecord>(
   return rows;
 }
 
-function formatDay(dayIndex: number, pattern: string): string {
+export function formatDay(dayIndex: number, pattern: string): string {
   return formatAtOffset(dayIndex * millisecondsInDay, 0, pattern);
 }
 

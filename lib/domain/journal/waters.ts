@@ -1,3 +1,4 @@
+import { countByKey } from '../grouping';
 import { getDistanceKm, getPosition, type Position } from '../position';
 import type { WaterBody } from '../records/waterBody';
 import { matchesSearch, normalizeName } from '../search';
@@ -57,9 +58,6 @@ export function hasWaterNamed(
 
 export function countByWaterId(
   records: readonly { waterBodyId: string | null }[]
-): Map<string | null, number> {
-  const counts = new Map<string | null, number>();
-  for (const { waterBodyId } of records)
-    counts.set(waterBodyId, (counts.get(waterBodyId) ?? 0) + 1);
-  return counts;
+): Map<string, number> {
+  return countByKey(records, ({ waterBodyId }) => waterBodyId);
 }
