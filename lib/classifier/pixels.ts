@@ -7,7 +7,7 @@ import type {
 } from '@/lib/services/imageEditor';
 
 export const CHANNEL_COUNT = 3;
-const JPEG_QUALITY = 0.9;
+export const JPEG_QUALITY = 0.9;
 
 /** Decodes a JPEG of `size` by `size` pixels to row-major RGB bytes. */
 export function decodeJpegToTensor(jpeg: Uint8Array, size: number): Uint8Array {

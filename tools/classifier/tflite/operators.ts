@@ -35,22 +35,19 @@ export function applyUnary(
 
 /** Broadcasts `right` to the shape of `left`. */
 export function applyBinary(
-  operation: 'sub' | 'mul' | 'div',
+  operation: 'add' | 'sub' | 'mul' | 'div',
   left: GraphTensor,
   right: GraphTensor
 ): GraphTensor {
   return createResult(operation, left.shape, [left, right]);
 }
 
-/** Reduces a matrix to one row. */
-export function reduceRows(
-  operation: 'mean' | 'sum' | 'reduceMax',
-  matrix: GraphTensor
-): GraphTensor {
+/** Adds the rows of `matrix` into one row. */
+export function sumRows(matrix: GraphTensor): GraphTensor {
   const axes = createConstant(Int32Array.of(0));
   const keepDims = 1;
   const shape = [1, matrix.shape[1]];
-  return createResult(operation, shape, [matrix, axes], [keepDims]);
+  return createResult('sum', shape, [matrix, axes], [keepDims]);
 }
 
 export function reshapeTensor(
@@ -82,5 +79,18 @@ export function applyDense(
       createConstant(weights, [biases.length, inputCount]),
       createConstant(biases),
     ]
+  );
+}
+
+/** Averages 3x3 windows of an NHWC tensor, with stride 2 and no padding. */
+export function downsampleGrid(input: GraphTensor): GraphTensor {
+  const [batchSize, inputSize, , channelCount] = input.shape;
+  const [validPadding, stride, windowSize] = [1, 2, 3];
+  const size = Math.floor((inputSize - windowSize) / stride) + 1;
+  return createResult(
+    'averagePool2d',
+    [batchSize, size, size, channelCount],
+    [input],
+    [validPadding, stride, stride, windowSize, windowSize]
   );
 }

@@ -6,6 +6,7 @@
 export const TensorType = { float32: 0, int32: 2, uint8: 3 } as const;
 
 export const Opcode = {
+  add: 0,
   averagePool2d: 1,
   concatenation: 2,
   conv2d: 3,
@@ -16,13 +17,10 @@ export const Opcode = {
   maxPool2d: 17,
   mul: 18,
   reshape: 22,
-  softmax: 25,
-  mean: 40,
   sub: 41,
   div: 42,
   sum: 74,
   sqrt: 75,
-  reduceMax: 82,
 } as const;
 
 export type ScalarType = 'int8' | 'int32';
@@ -39,8 +37,6 @@ const POOL_LAYOUT: OptionsLayout = {
   unionTag: 5,
   fieldTypes: ['int8', 'int32', 'int32', 'int32', 'int32', 'int8'],
 };
-// Field: keep_dims.
-const REDUCER_LAYOUT: OptionsLayout = { unionTag: 27, fieldTypes: ['int8'] };
 
 export const OPTIONS_LAYOUTS: Partial<Record<number, OptionsLayout>> = {
   [Opcode.averagePool2d]: POOL_LAYOUT,
@@ -54,12 +50,12 @@ export const OPTIONS_LAYOUTS: Partial<Record<number, OptionsLayout>> = {
   },
   [Opcode.fullyConnected]: { unionTag: 8, fieldTypes: [] },
   [Opcode.l2Normalization]: { unionTag: 12, fieldTypes: [] },
+  [Opcode.add]: { unionTag: 11, fieldTypes: [] },
   [Opcode.mul]: { unionTag: 21, fieldTypes: [] },
   [Opcode.sub]: { unionTag: 28, fieldTypes: [] },
   [Opcode.div]: { unionTag: 29, fieldTypes: [] },
-  [Opcode.mean]: REDUCER_LAYOUT,
-  [Opcode.sum]: REDUCER_LAYOUT,
-  [Opcode.reduceMax]: REDUCER_LAYOUT,
+  // Field: keep_dims.
+  [Opcode.sum]: { unionTag: 27, fieldTypes: ['int8'] },
 };
 
 /** The field indexes of each table. */

@@ -13,13 +13,7 @@ export const SECOND_OPINION_VIEWS: readonly ViewGroup[] = [
       { flipY: true },
     ],
   },
-  {
-    scale: 0.85,
-    orientations: [
-      {},
-      { flipX: true, flipY: true },
-      { transpose: true },
-      { transpose: true, flipY: true },
-    ],
-  },
+  { scale: 0.85, orientations: [{}] },
+  { scale: 1.45, orientations: [{ flipX: true }, { transpose: true }] },
+  { scale: 2, orientations: [{}] },
 ];
