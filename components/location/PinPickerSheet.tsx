@@ -47,14 +47,14 @@ export function PinPickerSheet({
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const typed = parseCoordinates(text);
+  const parsedCoordinates = parseCoordinates(text);
   const origin = position ?? prompt?.fix ?? null;
 
   function submitText(): void {
     setIsSubmitted(true);
     // Unchanged text keeps the stored precision and accuracy.
     if (position && text === initialText) onClose();
-    else if (typed.position) onSelect(typed.position);
+    else if (parsedCoordinates.position) onSelect(parsedCoordinates.position);
   }
 
   function selectWater(water: WaterBody): void {
@@ -70,7 +70,7 @@ export function PinPickerSheet({
       </View>
       {!isKeyboardVisible && (
         <PinMap
-          position={typed.position ?? origin}
+          position={parsedCoordinates.position ?? origin}
           onChange={(pin) => setText(formatCoordinates(pin))}
         />
       )}
@@ -79,11 +79,11 @@ export function PinPickerSheet({
         icon="map-marker-outline"
         placeholder={`Like ${EXAMPLE_COORDINATES}`}
         hint={
-          typed.position && text !== initialText
-            ? `That's ${formatCoordinates(typed.position)}.`
+          parsedCoordinates.position && text !== initialText
+            ? `That's ${formatCoordinates(parsedCoordinates.position)}.`
             : 'Type them, or paste them from a map app or GPS unit.'
         }
-        error={isSubmitted ? typed.error : undefined}
+        error={isSubmitted ? parsedCoordinates.error : undefined}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         returnKeyType="done"

@@ -15,7 +15,7 @@ const captureTimeSchema = z.object({
 
 type ExifTags = Record<string, unknown>;
 
-/** What a gallery photo says about itself. Each field is null when unknown. */
+/** The EXIF time and position of a gallery photo. Each field is null when unknown. */
 export interface PhotoMetadata {
   takenAt: z.infer<typeof captureTimeSchema> | null;
   position: Position | null;

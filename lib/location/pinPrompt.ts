@@ -1,6 +1,6 @@
 import type { LocationResult } from './getLocationFix';
 
-/** The record is from an earlier time, so GPS was not asked. */
+/** The record is from an earlier time, so no fix was requested. */
 export const PAST_RECORD_PROMPT = { status: 'pastRecord', fix: null } as const;
 
 /** The reason for which the pin picker opened by itself. */

@@ -11,7 +11,7 @@ export interface IdentifyState {
   crop: CropRect | null;
   /** The result that the angler last saw for `photo`. */
   classification: Classification | null;
-  /** The counted identifications, by `getIdentificationKey`. Returning to one costs nothing. */
+  /** The counted identifications, by `getIdentificationKey`. Returning to one does not count it again. */
   identificationIds: Partial<Record<string, string>>;
 }
 

@@ -61,15 +61,15 @@ export function createSyncStore(
       set({ failure: classifyFailure(error) });
     }
 
-    /** The returned function resolves to whether `stage` completed. */
+    /** The returned function resolves to whether `runStage` completed. */
     function createStageRunner(
-      stage: (context: SyncContext) => Promise<void>
+      runStage: (context: SyncContext) => Promise<void>
     ): () => Promise<boolean> {
       return coalesceCalls(async () => {
         const context = createSyncContext(services, stores);
         if (!context) return false;
         try {
-          await stage(context);
+          await runStage(context);
           return context.isActive();
         } catch (error) {
           if (context.isActive()) reportFailure(error);

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  findSlot,
-  OLIVE_DUN_MATCH_PATH,
-  openWithKit,
-} from '@/tests/helpers/flyBoxActions';
+import { findSlot, openWithKit } from '@/tests/helpers/flyBoxActions';
+import { OLIVE_DUN_MATCH_PATH } from '@/tests/helpers/identifyActions';
 import { pressButton } from '@/tests/helpers/renderApp';
 
 test('"Find in box" opens the Fly Box with the slot of the first fly highlighted', async () => {

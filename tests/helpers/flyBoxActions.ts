@@ -2,9 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from './renderApp';
 
-export const OLIVE_DUN_MATCH_PATH =
-  '/identify/result?insectId=mayfly&stage=dun&riseType=sipping&hookSize=18&color=olive';
-
 export function openWithKit(path, records = []) {
   return renderApp(path, {
     login: 'subscriber',

@@ -2,6 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from './renderApp';
 
+export const DUN_MATCH_PATH =
+  '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
+export const OLIVE_DUN_MATCH_PATH = `${DUN_MATCH_PATH}&hookSize=18&color=olive`;
+
 /** Picks the photo at `uri` from the gallery and accepts the proposed crop. */
 export async function identifyGalleryPhoto(services, uri) {
   services.gallery.pickPhoto.mockResolvedValueOnce({ uri, exif: {} });

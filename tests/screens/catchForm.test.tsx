@@ -287,7 +287,7 @@ describe('the draft of a new catch', () => {
     });
   });
 
-  test('gives nothing to the next catch when discarded', async () => {
+  test('copies no value to the next catch when discarded', async () => {
     const services = await reopenFormNextDay();
 
     await pressButton('Discard it and log a new one');

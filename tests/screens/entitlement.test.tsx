@@ -6,6 +6,7 @@ import { COLLECTION_NAMES } from '@/lib/domain/records/collections';
 import { getMonthKey } from '@/lib/domain/subscription/usage';
 import { addDaysToNow } from '@/tests/helpers/addDaysToNow';
 import { createUsageValues } from '@/tests/helpers/factories/usage';
+import { DUN_MATCH_PATH } from '@/tests/helpers/identifyActions';
 import {
   pressButton,
   pressControl,
@@ -13,8 +14,6 @@ import {
 } from '@/tests/helpers/renderApp';
 import { SAMPLE_RECORDS } from '@/tests/helpers/sync/sampleRecords';
 
-const RESULT_PATH =
-  '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
 const OFFLINE = { isOnline: false };
 
 async function restartAfterDays(
@@ -44,7 +43,7 @@ describe('free identifications', () => {
     await expectText('1 free ID left');
   });
 
-  test('leaving before Match Result costs nothing', async () => {
+  test('leaving before Match Result counts no identification', async () => {
     const app = await renderApp('/identify/manual', OFFLINE);
     await pressButton('Mayfly dun');
     await screen.findByText('Read the rise');
@@ -54,8 +53,8 @@ describe('free identifications', () => {
     await expectText('3 free IDs left');
   });
 
-  test('a changed rise costs nothing more', async () => {
-    const app = await renderApp(RESULT_PATH, OFFLINE);
+  test('a changed rise counts no second identification', async () => {
+    const app = await renderApp(DUN_MATCH_PATH, OFFLINE);
     await pressButton('Sipping');
     await pressControl('radio', 'Splashy');
 
@@ -65,7 +64,7 @@ describe('free identifications', () => {
   });
 
   test('the server counts an offline identification after it syncs', async () => {
-    const app = await renderApp(RESULT_PATH, { ...OFFLINE, login: 'free' });
+    const app = await renderApp(DUN_MATCH_PATH, { ...OFFLINE, login: 'free' });
     await screen.findByText('Tie this on');
 
     await app.setOnline(true);
@@ -100,7 +99,7 @@ describe('free identifications', () => {
       await expectText('3 free IDs left');
     });
 
-    test('setting the clock back gains nothing', async () => {
+    test('setting the clock back does not reset the count', async () => {
       await restartAfterDays(app, -32);
 
       await expectText('No free IDs left');
@@ -114,7 +113,7 @@ describe('free identifications', () => {
       await expectText('No free IDs left');
     });
 
-    test('signing out gains nothing', async () => {
+    test('signing out does not reset the count', async () => {
       await pressButton('Sign out');
       await pressButton('Yes, sign out');
       await waitFor(() =>

@@ -7,13 +7,15 @@ import {
 } from '@/tests/helpers/factories/flyBox';
 import {
   findSlot,
-  OLIVE_DUN_MATCH_PATH,
   openWithKit,
   openWithoutKit,
   pressLastControl,
   pressSlot,
 } from '@/tests/helpers/flyBoxActions';
-import { getMatchedFlyLabels } from '@/tests/helpers/identifyActions';
+import {
+  getMatchedFlyLabels,
+  OLIVE_DUN_MATCH_PATH,
+} from '@/tests/helpers/identifyActions';
 import {
   enterText,
   pressButton,

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { createCatchInput } from '@/tests/helpers/factories/catch';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import { createUsageValues } from '@/tests/helpers/factories/usage';
-import { OLIVE_DUN_MATCH_PATH } from '@/tests/helpers/flyBoxActions';
 import {
   chooseRise,
   getMatchedFlyLabels,
+  OLIVE_DUN_MATCH_PATH,
 } from '@/tests/helpers/identifyActions';
 import { toggleLayer } from '@/tests/helpers/mapActions';
 import { pressButton, renderApp } from '@/tests/helpers/renderApp';

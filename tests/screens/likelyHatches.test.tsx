@@ -10,7 +10,7 @@ import {
   createRecentCatchScenario,
   NEW_ZEALAND_FIX,
 } from '@/tests/helpers/hatchScenarios';
-import { chooseRise } from '@/tests/helpers/identifyActions';
+import { chooseRise, DUN_MATCH_PATH } from '@/tests/helpers/identifyActions';
 import { createManualLocation } from '@/tests/helpers/manualLocation';
 import {
   findButton,
@@ -20,7 +20,6 @@ import {
 } from '@/tests/helpers/renderApp';
 
 const APRIL = createAfternoonScenario(4);
-const DUN_PATH = '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
 
 async function findFirstHatch() {
   const [card] = await screen.findAllByHintText('Finds a fly for this hatch');
@@ -191,16 +190,19 @@ describe('the water temperature', () => {
     ).toBeOnTheScreen();
   });
 
-  test.each(['/', DUN_PATH])('brings warm-water advice to %s', async (path) => {
-    await renderApp(path, createRecentCatchScenario(8, 21));
+  test.each(['/', DUN_MATCH_PATH])(
+    'brings warm-water advice to %s',
+    async (path) => {
+      await renderApp(path, createRecentCatchScenario(8, 21));
 
-    expect(await screen.findByText(/^Warm water/)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(/^Warm water/)).toBeOnTheScreen();
+    }
+  );
 });
 
 describe('Match Result', () => {
   test('names the probable hatch', async () => {
-    await renderApp(DUN_PATH, createAfternoonScenario(7));
+    await renderApp(DUN_MATCH_PATH, createAfternoonScenario(7));
 
     expect(
       await screen.findByText('Probably Pale Morning Dun')
@@ -208,7 +210,7 @@ describe('Match Result', () => {
   });
 
   test('defaults the size and color from the probable hatch', async () => {
-    await renderApp(DUN_PATH, createAfternoonScenario(7));
+    await renderApp(DUN_MATCH_PATH, createAfternoonScenario(7));
 
     expect(await findButton('Size 16')).toBeOnTheScreen();
     expect(await findButton('Yellow')).toBeOnTheScreen();

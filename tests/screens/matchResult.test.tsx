@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCatchInput } from '@/tests/helpers/factories/catch';
-import { OLIVE_DUN_MATCH_PATH } from '@/tests/helpers/flyBoxActions';
 import { createAfternoonScenario } from '@/tests/helpers/hatchScenarios';
 import {
   chooseRise,
+  DUN_MATCH_PATH,
   getMatchedFlyLabels,
+  OLIVE_DUN_MATCH_PATH,
 } from '@/tests/helpers/identifyActions';
 import {
   pressButton,
@@ -15,9 +16,7 @@ import {
 import { readStoredRecords } from '@/tests/helpers/storedRecords';
 import { NYMPH_ILLUSTRATION_PATH } from '@/tests/helpers/testPhotos';
 
-const DUN_PATH = '/identify/result?insectId=mayfly&stage=dun&riseType=sipping';
-
-async function openMatchResult(path = DUN_PATH, scenario = {}) {
+async function openMatchResult(path = DUN_MATCH_PATH, scenario = {}) {
   await renderApp(path, {
     login: 'subscriber',
     isOnline: false,
@@ -36,7 +35,7 @@ test('the first fly has its slot', async () => {
 });
 
 test('the rig has the tippet for the first fly', async () => {
-  await openMatchResult(`${DUN_PATH}&hookSize=18`);
+  await openMatchResult(`${DUN_MATCH_PATH}&hookSize=18`);
 
   expect(screen.getByText('6X')).toBeOnTheScreen();
 });

@@ -188,7 +188,7 @@ describe('queue', () => {
 
   test('a report written offline is posted once on reconnect', async () => {
     const guide = await connectReportClient();
-    const location = await reserveReportArea(guide);
+    const location = await reserveReportArea();
     const { restartApp, setOnline } = await renderForm({
       login: guide.login,
       location,
@@ -222,7 +222,7 @@ describe('queue', () => {
 
   test('a guide withdraws a posted report', async () => {
     const guide = await connectReportClient();
-    const location = await reserveReportArea(guide);
+    const location = await reserveReportArea();
     await guide.postReport(location);
     await renderApp('/map', { login: guide.login, location });
     await openSheet('Guide report: Mayfly dun');

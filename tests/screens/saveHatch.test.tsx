@@ -6,7 +6,6 @@ import { AppState } from 'react-native';
 import { NO_LOCATION } from '@/lib/domain/records/fields';
 import { emitForegroundEvent } from '@/tests/helpers/emitForegroundEvent';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
-import { OLIVE_DUN_MATCH_PATH } from '@/tests/helpers/flyBoxActions';
 import {
   getMatchHeadings,
   submitCoordinates,
@@ -14,6 +13,7 @@ import {
 import {
   chooseRise,
   getMatchedFlyLabels,
+  OLIVE_DUN_MATCH_PATH,
 } from '@/tests/helpers/identifyActions';
 import { createManualLocation } from '@/tests/helpers/manualLocation';
 import {

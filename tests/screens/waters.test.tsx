@@ -179,7 +179,7 @@ describe('the pin picker', () => {
     ).toBeOnTheScreen();
   });
 
-  test('names the fault in swapped coordinates', async () => {
+  test('names the error in swapped coordinates', async () => {
     await openPinPicker();
 
     await submitCoordinates('-111.75, 45.23');

@@ -2,7 +2,8 @@ import { requestTestUser } from '@/dev/scenario';
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
-import { clickButton, setOnline } from '@/tests/helpers/pageActions';
+import { clickButton } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 import { createCatchInputs } from '@/tests/helpers/sync/sampleRecords';
 
 const records = createCatchInputs(12);

@@ -46,7 +46,7 @@ const RECORDS = [
   ...createCatchLogInputs(84),
 ];
 
-function clickButton(page, name) {
+function clickLastButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -64,13 +64,13 @@ test('Catch Log and detail', async ({ page }) => {
   await page.getByText('Today').waitFor();
   await captureScreen(page, 'catch-log');
 
-  await clickButton(page, /^Brown trout, 18 in · 2 lb 4 oz, 3:30 PM/);
+  await clickLastButton(page, /^Brown trout, 18 in · 2 lb 4 oz, 3:30 PM/);
   await captureScreen(page, 'catch-detail');
-  await clickButton(page, 'Back');
+  await clickLastButton(page, 'Back');
 
-  await clickButton(page, /^Snake River/);
+  await clickLastButton(page, /^Snake River/);
   await captureScreen(page, 'catch-detail-incomplete');
-  await clickButton(page, 'Delete catch');
+  await clickLastButton(page, 'Delete catch');
   await captureScreen(page, 'catch-delete');
 });
 
@@ -79,13 +79,13 @@ test('catch filters', async ({ page }) => {
     ...SUBSCRIBER,
     records: RECORDS,
   });
-  await clickButton(page, 'All time');
+  await clickLastButton(page, 'All time');
   await captureScreen(page, 'catch-filter-dates');
-  await clickButton(page, 'Pick exact dates');
+  await clickLastButton(page, 'Pick exact dates');
   await captureScreen(page, 'catch-filter-exact-dates');
-  await clickButton(page, 'Close');
+  await clickLastButton(page, 'Close');
 
-  await clickButton(page, 'All flies');
+  await clickLastButton(page, 'All flies');
   await captureScreen(page, 'catch-filter-flies');
   await page.getByRole('radio', { name: /^Zebra Midge/ }).click();
   await captureScreen(page, 'catch-log-filtered');
@@ -102,13 +102,13 @@ test('new catch online', async ({ page }) => {
   await page.getByLabel('Pressure: Auto').waitFor();
   await captureScreen(page, 'catch-new');
 
-  await clickButton(page, /^Species:/);
+  await clickLastButton(page, /^Species:/);
   await captureScreen(page, 'catch-species-picker');
-  await clickButton(page, 'Close');
+  await clickLastButton(page, 'Close');
 
-  await clickButton(page, /^Fly:/);
+  await clickLastButton(page, /^Fly:/);
   await captureScreen(page, 'catch-fly-picker');
-  await clickButton(page, 'Close');
+  await clickLastButton(page, 'Close');
 
   await page.getByLabel('Water temp', { exact: true }).fill('70');
   await scrollToHeading(page, 'Conditions');
@@ -137,18 +137,18 @@ test('new catch offline, in metric units', async ({ page }) => {
 
   await page.getByLabel('Length').fill('5,000 mm');
   await page.getByLabel('Weight').fill('12abc');
-  await clickButton(page, 'Save catch');
+  await clickLastButton(page, 'Save catch');
   await captureScreen(page, 'catch-new-invalid');
 
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Log a catch');
+  await clickLastButton(page, 'Back');
+  await clickLastButton(page, 'Log a catch');
   await page.getByText('Finish this catch?').waitFor();
   await captureScreen(page, 'catch-new-draft');
 });
 
 test('past catch before sign-in', async ({ page }) => {
   await openApp(page, '/catches/new', { now: SAMPLE_TIME });
-  await clickButton(page, 'Apr 18, 2026');
+  await clickLastButton(page, 'Apr 18, 2026');
   await page.getByLabel('Date and time').fill('2026-04-11T09:00');
   await page.getByText('The pin is where you are now').waitFor();
   await scrollToHeading(page, 'On the water');
@@ -163,7 +163,7 @@ test('editing a catch', async ({ page }) => {
   await page.getByLabel('Length').waitFor();
   await captureScreen(page, 'catch-edit');
 
-  await clickButton(page, /^Moon phase:/);
+  await clickLastButton(page, /^Moon phase:/);
   await captureScreen(page, 'catch-moon-picker');
 });
 
@@ -181,7 +181,7 @@ test('Analytics charts', async ({ page }) => {
   await scrollToHeading(page, 'By hour');
   await captureScreen(page, 'analytics-columns');
 
-  await clickButton(page, /^Falling pressure:/);
+  await clickLastButton(page, /^Falling pressure:/);
   await captureScreen(page, 'analytics-bar-catches');
 });
 

@@ -6,9 +6,10 @@ import { captureScreen } from '@/tests/helpers/captureScreen';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { openApp } from '@/tests/helpers/openApp';
-import { clickButton, setOnline } from '@/tests/helpers/pageActions';
+import { clickButton } from '@/tests/helpers/pageActions';
 import { pickGalleryPhoto } from '@/tests/helpers/pickGalleryPhoto';
 import { reloadWithPendingRead } from '@/tests/helpers/reloadWithPendingRead';
+import { setOnline } from '@/tests/helpers/setOnline';
 import {
   createCatchInputs,
   createPhotoFields,

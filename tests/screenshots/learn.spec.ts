@@ -5,7 +5,8 @@ import {
   createTutorial,
 } from '@/tests/helpers/factories/tutorial';
 import { openApp } from '@/tests/helpers/openApp';
-import { clickButton, setOnline } from '@/tests/helpers/pageActions';
+import { clickButton } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 import { waitForPlayback } from '@/tests/helpers/waitForPlayback';
 
 async function pauseVideoAt(page, timeSeconds) {

@@ -4,7 +4,7 @@ import { createCatchInput } from '@/tests/helpers/factories/catch';
 import { createHatchInputs } from '@/tests/helpers/factories/hatch';
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { openApp } from '@/tests/helpers/openApp';
-import { setOnline } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 
 const JOURNAL = [
   createWaterInput(),

@@ -1,7 +1,7 @@
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
-import { setOnline } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 
 const clickButton = (page, name) => page.getByRole('button', { name }).click();
 

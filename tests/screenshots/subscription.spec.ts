@@ -4,7 +4,7 @@ import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { createUsageValues } from '@/tests/helpers/factories/usage';
 import { openApp } from '@/tests/helpers/openApp';
-import { setOnline } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 import { requestKitCode } from '@/tests/helpers/subscriptions';
 
 const clickButton = (page, name) =>

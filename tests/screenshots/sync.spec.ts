@@ -3,7 +3,7 @@ import { COLLECTION_NAMES } from '@/lib/domain/records/collections';
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
-import { setOnline } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 import { createFailedSyncScenario } from '@/tests/helpers/sync/createFailedSyncScenario';
 import { SAMPLE_RECORDS } from '@/tests/helpers/sync/sampleRecords';
 

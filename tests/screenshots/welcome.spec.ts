@@ -2,7 +2,7 @@ import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
 import { openApp } from '@/tests/helpers/openApp';
 import { openSignInPopup } from '@/tests/helpers/openSignInPopup';
-import { setOnline } from '@/tests/helpers/pageActions';
+import { setOnline } from '@/tests/helpers/setOnline';
 
 test('the welcome screen in each state', async ({ page }) => {
   await openApp(page, '/', { isFirstLaunch: true });

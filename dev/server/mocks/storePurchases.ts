@@ -30,7 +30,7 @@ const purchaseSchema = z.object({
   expiresAt: z.int().default(() => Date.now() + 365 * millisecondsInDay),
   isAcknowledged: z.boolean().default(false),
   isSandbox: z.boolean().default(false),
-  /** Makes the store answer a read of this purchase with status 503. */
+  /** Makes the store return HTTP 503 for a read of this purchase. */
   hasOutage: z.boolean().default(false),
 });
 export type MockPurchase = z.infer<typeof purchaseSchema>;

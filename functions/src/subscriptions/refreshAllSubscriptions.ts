@@ -7,7 +7,7 @@ import { updateSubscriptionFields } from './updateProfile';
 
 const MAX_CONCURRENT_USER_COUNT = 10;
 
-/** Finds each user whose store subscription can still change, or whose paid time has run out. */
+/** Finds each user whose store subscription can still change, or whose `subExpiresAt` has passed. */
 async function listDueUserIds(): Promise<string[]> {
   const now = Date.now();
   const [subscriptions, paidUsers] = await Promise.all([

@@ -56,7 +56,7 @@ function truncatePeriods(periods: Period[], instant: number): Period[] {
     }));
 }
 
-function retireDocument(
+function markDocumentReplaced(
   transaction: Transaction,
   document: SubscriptionDocument,
   replacedAt: number
@@ -95,8 +95,8 @@ export function saveSubscription(
       (await findBuyerId(transaction, accountToken)) ??
       stored?.userId ??
       userId;
-    const isRetired = stored?.refreshUntil === null;
-    if (ownerId !== userId || isRetired) return ownerId;
+    const isReplaced = stored?.refreshUntil === null;
+    if (ownerId !== userId || isReplaced) return ownerId;
 
     const replaced =
       replacedPurchaseId &&
@@ -104,7 +104,7 @@ export function saveSubscription(
         store,
         purchaseId: replacedPurchaseId,
       }));
-    if (replaced) retireDocument(transaction, replaced, period.startsAt);
+    if (replaced) markDocumentReplaced(transaction, replaced, period.startsAt);
 
     const earlierPeriods = truncatePeriods(
       stored?.periods ?? [],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { TIME_MESSAGES } from '../journal/timeMessages';
 import {
   catchSchema,
   conditionFieldSchema,
@@ -31,7 +32,7 @@ const catchFormSchema = z.object({
   presentation: shape.presentation,
   time: z
     .object({ caughtAt: z.int(), utcOffsetMinutes: shape.utcOffsetMinutes })
-    .refine(({ caughtAt }) => caughtAt >= 0, 'Choose a date in 1970 or later.'),
+    .refine(({ caughtAt }) => caughtAt >= 0, TIME_MESSAGES.beforeEpoch),
   location: locationFieldsSchema,
   note: shape.note,
   manualFields: z.array(conditionFieldSchema),
@@ -56,7 +57,7 @@ export function createCatchFormSchema(
   return catchFormSchema.extend({
     time: catchFormSchema.shape.time.refine(
       ({ caughtAt }) => caughtAt <= getMaxInstant(),
-      "That time hasn't happened yet."
+      TIME_MESSAGES.inFuture
     ),
   });
 }

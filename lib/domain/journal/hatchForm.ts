@@ -10,6 +10,7 @@ import {
 import type { Hatch, Identification } from '../records/hatch';
 import { specimenSchema } from '../specimen';
 import { getObservation } from './identification';
+import { TIME_MESSAGES } from './timeMessages';
 
 const hatchFormSchema = z.object({
   /** Null when this device does not have the identification of the hatch. */
@@ -17,7 +18,7 @@ const hatchFormSchema = z.object({
   hookSize: hookSizeSchema.nullable(),
   color: bodyColorSchema.nullable(),
   photo: photoFieldsSchema,
-  observedAt: z.int().min(0, 'Choose a date in 1970 or later.'),
+  observedAt: z.int().min(0, TIME_MESSAGES.beforeEpoch),
   location: locationFieldsSchema,
   note: noteSchema,
 });
@@ -31,7 +32,7 @@ export function createHatchFormSchema(
   return hatchFormSchema.refine(
     ({ observedAt }) => observedAt <= getMaxInstant(),
     {
-      error: "That time hasn't happened yet.",
+      error: TIME_MESSAGES.inFuture,
       path: ['observedAt'],
     }
   );

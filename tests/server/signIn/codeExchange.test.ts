@@ -48,7 +48,7 @@ test('exchangeAppleCode refuses a caller who is not signed in', async () => {
 });
 
 test.each(['startSignIn', 'finishSignIn'])(
-  '%s answers 400 to a request without parameters',
+  '%s returns HTTP 400 for a request without parameters',
   async (name) => {
     const response = await fetch(`${getFunctionsUrl()}/${name}`, {
       redirect: 'manual',

@@ -83,7 +83,7 @@ describe('parseCoordinates', () => {
     ['45.2331 - 111.7516', /Enter latitude/],
     ['45,23 11.75', /Enter latitude/],
     ['45.2331, -111.7516, 1500', /Enter latitude/],
-  ])('names the fault in %j', (text, expectedError) => {
+  ])('names the error in %j', (text, expectedError) => {
     expect(parseCoordinates(text)).toEqual({
       error: expect.stringMatching(expectedError),
     });

@@ -41,7 +41,7 @@ test.each([101, null])(
   }
 );
 
-test('a cached fix from an earlier stop is ignored', async () => {
+test('a stale cached fix is ignored', async () => {
   const { location, result } = await startRequest();
 
   location.emitFix({ fixedAt: Date.now() - 60_000 });

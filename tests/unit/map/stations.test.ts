@@ -30,7 +30,7 @@ test('a missing value is replaced by its reason', () => {
   ).toEqual(['1,240 cfs', 'Equipment failure']);
 });
 
-test('a station without a flow sensor leads with its temperature', () => {
+test('a station without a flow sensor lists its temperature first', () => {
   expect(listReadingTexts({ flowCfs: null })).toEqual(['11.5 °C']);
 });
 
