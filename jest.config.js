@@ -20,7 +20,10 @@ function createNodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     moduleNameMapper: ROOT_ALIAS,
     modulePathIgnorePatterns: IGNORED_DIRECTORIES,
-    setupFiles: ['<rootDir>/dev/server/emulatorEnvironment.ts'],
+    setupFiles: [
+      '<rootDir>/dev/server/emulatorEnvironment.ts',
+      '<rootDir>/tests/helpers/disableKeepAlive.ts',
+    ],
     transform: { '\\.m?[jt]sx?$': '@swc/jest' },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
   };

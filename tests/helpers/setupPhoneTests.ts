@@ -1,3 +1,4 @@
+import './disableKeepAlive';
 import './mockNativeModules';
 
 import { configure } from '@testing-library/react-native';
@@ -14,7 +15,7 @@ jest.mock('@/components/root/routeContext', () => ({
 globalThis.navigator ??= { product: 'ReactNative' };
 
 // The first call of a Cloud Function starts its process in the emulator.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 let consoleError;
 
