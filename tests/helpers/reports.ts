@@ -5,7 +5,6 @@ import {
   postReport,
   withdrawReport,
 } from '@/lib/api/reports';
-import { getCellId } from '@/lib/domain/feeds/gridCell';
 
 import { createReportRequest } from './factories/guideReport';
 import { reserveTestArea } from './feeds/mockFeeds';
@@ -38,11 +37,7 @@ export async function connectReportClient(
   };
 }
 
-/** Resolves to a location fix in a test area where no earlier run left a report. */
-export async function reserveReportArea(client) {
-  const reportedCellIds = (await client.readReports()).map(getCellId);
-  let area;
-  do area = await reserveTestArea();
-  while (reportedCellIds.includes(getCellId(area)));
-  return { ...area, accuracyM: 8 };
+/** Resolves to a location fix in a test area, which has no report. */
+export async function reserveReportArea() {
+  return { ...(await reserveTestArea()), accuracyM: 8 };
 }

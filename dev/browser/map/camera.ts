@@ -1,5 +1,6 @@
 import { geoMercator, type GeoProjection } from 'd3-geo';
 
+import { clamp } from '@/lib/domain/clamp';
 import type { Bounds } from '@/lib/domain/feeds/gridCell';
 import type { Position } from '@/lib/domain/position';
 
@@ -73,7 +74,7 @@ export function panCamera(
 }
 
 export function zoomCamera(camera: Camera, factor: number): Camera {
-  const scale = Math.min(Math.max(camera.scale * factor, MIN_SCALE), MAX_SCALE);
+  const scale = clamp(camera.scale * factor, MIN_SCALE, MAX_SCALE);
   return { ...camera, scale };
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { getBoundsAround, type Bounds } from '../feeds/gridCell';
 import { getPosition, type Position } from '../position';
 import type { LocationFields } from '../records/fields';
@@ -14,7 +15,7 @@ const LOCAL_RADIUS_KM = 45;
 const MAX_LATITUDE = 85;
 
 function clampLatitude(lat: number): number {
-  return Math.min(Math.max(lat, -MAX_LATITUDE), MAX_LATITUDE);
+  return clamp(lat, -MAX_LATITUDE, MAX_LATITUDE);
 }
 
 export function getLocalBounds(position: Position): Bounds {

@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import { httpsCallable } from 'firebase/functions';
 
 import { adminAuth } from '@/dev/server/emulatorAdmin';
 import { refreshGuideClaim } from '@/lib/api/reports';
 import { connectReportClient } from '@/tests/helpers/reports';
+import { runNpmScript } from '@/tests/helpers/runNpmScript';
 
 const DENIED = { code: 'functions/permission-denied' };
 
@@ -74,17 +72,11 @@ describe('setGuideRole', () => {
 });
 
 describe('admin:role', () => {
-  const runCommand = (...options) =>
-    promisify(execFile)(
-      'npm',
-      ['run', '--silent', 'admin:role', '--', ...options],
-      { env: process.env }
-    );
-
   test('grants the guide claim, ignoring letter case', async () => {
     const { login, userId } = await connectReportClient('free');
 
-    await runCommand(
+    await runNpmScript(
+      'admin:role',
       '--user',
       login.account.email.toUpperCase(),
       '--role',
@@ -97,8 +89,8 @@ describe('admin:role', () => {
   });
 
   test('names a missing role', async () => {
-    await expect(runCommand('--user', 'unknown@example.com')).rejects.toThrow(
-      '--role must be guide, angler or admin'
-    );
+    await expect(
+      runNpmScript('admin:role', '--user', 'unknown@example.com')
+    ).rejects.toThrow('--role must be guide, angler or admin');
   });
 });

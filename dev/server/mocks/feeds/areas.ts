@@ -1,11 +1,16 @@
 // Failures and request counts are kept per grid cell, so concurrent tests do not affect each other.
 import { json, Router, type Response } from 'express';
 
-import { getCellId, listCellIds } from '@/lib/domain/feeds/gridCell';
+import {
+  getCellBounds,
+  getCellId,
+  listCellIds,
+} from '@/lib/domain/feeds/gridCell';
 import type { Position } from '@/lib/domain/position';
 
 import {
   clearCellCache,
+  deleteCellReports,
   deleteCellStations,
   replaceCellStations,
 } from './storedData';
@@ -28,12 +33,15 @@ interface Area {
   requestCounts: RequestCounts;
 }
 
-/** Each is wide enough that a conditions request at its center reads no other cell. */
+/** No two are adjacent, because a map or an archive request at the center of a cell also reads its neighbors. */
 const TEST_CELL_IDS = listCellIds({
   south: 30,
-  west: -103,
-  north: 39,
+  west: -104,
+  north: 40,
   east: -82,
+}).filter((cellId) => {
+  const { south, west } = getCellBounds(cellId);
+  return south % 2 === 0 && west % 2 === 0;
 });
 
 const areas = new Map<string, Area>();
@@ -77,7 +85,11 @@ export const areasRouter = Router()
   .post('/', async (_, response) => {
     const cellId = TEST_CELL_IDS[reservationCount++ % TEST_CELL_IDS.length];
     areas.delete(cellId);
-    await Promise.all([clearCellCache(cellId), deleteCellStations(cellId)]);
+    await Promise.all([
+      clearCellCache(cellId),
+      deleteCellStations(cellId),
+      deleteCellReports(cellId),
+    ]);
     response.json({ cellId });
   })
   .post('/stations', async ({ body }, response) => {

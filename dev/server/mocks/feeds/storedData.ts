@@ -11,7 +11,8 @@ import {
   FLOW_STATIONS_COLLECTION,
   type FlowStation,
 } from '@/lib/domain/feeds/flowStation';
-import { getCellId } from '@/lib/domain/feeds/gridCell';
+import { getCellBounds, getCellId } from '@/lib/domain/feeds/gridCell';
+import { GUIDE_REPORTS_COLLECTION } from '@/lib/domain/reports/guideReport';
 
 import { MOCK_GAUGES } from './sites';
 
@@ -40,6 +41,18 @@ export function deleteCellStations(cellId: string): Promise<void> {
     adminFirestore
       .collection(FLOW_STATIONS_COLLECTION)
       .where('cellId', '==', cellId)
+  );
+}
+
+export function deleteCellReports(cellId: string): Promise<void> {
+  const { south, west, north, east } = getCellBounds(cellId);
+  return deleteDocuments(
+    adminFirestore
+      .collection(GUIDE_REPORTS_COLLECTION)
+      .where('lat', '>=', south)
+      .where('lat', '<', north)
+      .where('lon', '>=', west)
+      .where('lon', '<', east)
   );
 }
 
