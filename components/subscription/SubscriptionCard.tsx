@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useEntitlement, useTrustedNow } from '@/hooks/useEntitlement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProfile } from '@/hooks/useSession';
 
 import { describeSubscription } from './describeSubscription';
@@ -17,6 +18,7 @@ import { openStoreSubscriptions } from './openStoreSubscriptions';
 
 /** The status, source and expiry of the subscription, with the actions that change them. */
 export function SubscriptionCard(): ReactElement {
+  const isLargeText = useIsLargeText();
   const profile = useProfile();
   const entitlement = useEntitlement();
   const { title, statusLabel, detail, warning } = describeSubscription(
@@ -30,13 +32,17 @@ export function SubscriptionCard(): ReactElement {
   return (
     <Card className="gap-3 p-3">
       <View className="flex-row items-center gap-3">
-        <Illustration
-          source={
-            SCENE_ILLUSTRATIONS[profile.subSource === 'kit' ? 'kit' : 'paywall']
-          }
-          contentFit="cover"
-          className="h-[84px] w-28"
-        />
+        {!isLargeText && (
+          <Illustration
+            source={
+              SCENE_ILLUSTRATIONS[
+                profile.subSource === 'kit' ? 'kit' : 'paywall'
+              ]
+            }
+            contentFit="cover"
+            className="h-[84px] w-28"
+          />
+        )}
         <View className="flex-1 gap-1">
           <Text role="heading" variant="heading">
             {title}

@@ -36,13 +36,20 @@ export function Banner({
       )}
     >
       <Icon name={icon} color={tone} />
-      <View className="flex-1 gap-0.5 py-3">
-        <Text variant="label" color={tone}>
-          {title}
-        </Text>
-        {message !== undefined && <Text variant="detail">{message}</Text>}
+      {/* An action wider than a third of the row wraps below the text. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3">
+        <View className="grow basis-2/3 gap-0.5">
+          <Text variant="label" color={tone}>
+            {title}
+          </Text>
+          {message !== undefined && <Text variant="detail">{message}</Text>}
+        </View>
+        {action && (
+          <View className="-my-3">
+            <TextButton {...action} color={tone} />
+          </View>
+        )}
       </View>
-      {action && <TextButton {...action} color={tone} />}
     </View>
   );
 }

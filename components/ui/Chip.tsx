@@ -2,6 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +16,8 @@ interface Props {
   icon?: IconName;
   trailingIcon?: IconName;
   leading?: ReactNode;
+  /** Uses smaller text and padding, and shares the free width of its row. */
+  isCompact?: boolean;
 }
 
 /** A 40-point pill inside a 48-point touch target. */
@@ -25,7 +29,9 @@ export function Chip({
   icon,
   trailingIcon,
   leading,
+  isCompact = false,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const color = isSelected ? 'primary-foreground' : 'foreground';
   return (
     <Touchable
@@ -33,11 +39,12 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      className="min-w-12 max-w-72 py-1"
+      className={clsx('min-w-12 max-w-72 py-1', isCompact && 'grow')}
     >
       <View
         className={clsx(
-          'min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5',
+          'min-h-10 flex-row items-center justify-center rounded-3xl border',
+          isCompact ? 'gap-1 px-1.5' : 'gap-1.5 px-3.5',
           isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'
         )}
       >
@@ -47,9 +54,9 @@ export function Chip({
         {icon && <Icon name={icon} size={16} color={color} />}
         {leading}
         <Text
-          variant="label"
+          variant={isCompact ? 'tag' : 'label'}
           color={color}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           className="shrink"
         >
           {label}

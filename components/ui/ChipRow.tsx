@@ -11,7 +11,11 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING }}
-      contentContainerStyle={{ gap: 8, paddingHorizontal: SCREEN_PADDING }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 8,
+        paddingHorizontal: SCREEN_PADDING,
+      }}
     >
       {children}
     </ScrollView>

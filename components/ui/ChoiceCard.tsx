@@ -41,7 +41,11 @@ export function ChoiceCard({
         {picture}
         <View className="flex-1 gap-0.5 py-1">{children}</View>
         <View className="w-7">
-          {isSelected && <Icon name="check-circle" size={24} color="primary" />}
+          <Icon
+            name={isSelected ? 'check-circle' : 'circle-outline'}
+            size={24}
+            color={isSelected ? 'primary' : 'border'}
+          />
         </View>
       </Touchable>
       {footer}

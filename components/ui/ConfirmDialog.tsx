@@ -31,25 +31,27 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   return (
     <Overlay label={title} onClose={onCancel}>
-      <View className="mx-6 my-auto max-h-[85%] rounded-3xl bg-surface">
-        <ScrollView contentContainerClassName="items-center gap-2 p-5">
-          <IconDisc icon={icon} tone={tone} />
+      <View className="mx-6 my-auto max-h-[85%] rounded-3xl border border-border bg-surface">
+        <ScrollView contentContainerClassName="gap-2 p-5">
+          <View className="items-center">
+            <IconDisc icon={icon} tone={tone} />
+          </View>
           <Text role="heading" variant="heading" className="text-center">
             {title}
           </Text>
           <Text color="muted-foreground" className="text-center">
             {message}
           </Text>
-          <View className="mt-3 gap-2 self-stretch">
-            <Button
-              label={confirmLabel}
-              variant={tone}
-              isLoading={isLoading}
-              onPress={onConfirm}
-            />
-            <Button label="Cancel" variant="plain" onPress={onCancel} />
-          </View>
         </ScrollView>
+        <View className="gap-2 px-5 pb-3">
+          <Button
+            label={confirmLabel}
+            variant={tone}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button label="Cancel" variant="plain" onPress={onCancel} />
+        </View>
       </View>
     </Overlay>
   );

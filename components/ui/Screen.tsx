@@ -44,7 +44,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            className="gap-2 bg-background px-4 pt-2"
+            className="gap-2 border-t border-border bg-background px-4 pt-3"
             style={{ paddingBottom: insets.bottom + 12 }}
             onLayout={(event) =>
               setFooterHeight(event.nativeEvent.layout.height)

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/lib/navigation';
+import { MAX_TITLE_FONT_SCALE } from '@/lib/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function ScreenHeader({
         role="heading"
         variant="subheading"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         className="shrink text-center"
       >
         {title}

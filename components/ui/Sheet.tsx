@@ -37,7 +37,7 @@ export function Sheet({
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <View
           className={clsx(
-            'shrink rounded-t-3xl bg-background',
+            '-mx-px -mb-px shrink rounded-t-3xl border border-border bg-background',
             !isScrollable && 'flex-1'
           )}
           style={{

@@ -1,12 +1,17 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 
 import { Button } from './Button';
 import { Text } from './Text';
 import type { Action } from './TextButton';
+
+/** Below this window height, a smaller picture keeps the action on screen. */
+const COMPACT_WINDOW_HEIGHT = 700;
+const PICTURE_SIZE = { width: 216, height: 162 };
+const COMPACT_PICTURE_SIZE = { width: 168, height: 126 };
 
 interface Props extends PropsWithChildren {
   /** A key of `SCENE_ILLUSTRATIONS`. */
@@ -24,13 +29,14 @@ export function StateView({
   action,
   children,
 }: Props): ReactElement {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-4">
       <Image
         source={SCENE_ILLUSTRATIONS[scene]}
         accessibilityLabel=""
         contentFit="contain"
-        style={{ width: 216, height: 162 }}
+        style={isCompact ? COMPACT_PICTURE_SIZE : PICTURE_SIZE}
       />
       <Text role="heading" variant="heading" className="mt-1 text-center">
         {title}

@@ -2,7 +2,11 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE } from '@/lib/theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+} from '@/lib/theme/tokens';
 
 const VARIANT_CLASSES = {
   display: 'font-fraunces text-[40px] leading-[48px]',
@@ -14,6 +18,14 @@ const VARIANT_CLASSES = {
   detail: 'font-inter text-[14px] leading-[19px]',
   caption: 'font-inter-medium text-[12px] leading-[16px]',
   tag: 'font-inter-semibold text-[13px] leading-[18px]',
+};
+
+type Variant = keyof typeof VARIANT_CLASSES;
+
+const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<Variant, number>> = {
+  display: MAX_TITLE_FONT_SCALE,
+  title: MAX_TITLE_FONT_SCALE,
+  heading: MAX_HEADING_FONT_SCALE,
 };
 
 const COLOR_CLASSES = {
@@ -32,7 +44,7 @@ const COLOR_CLASSES = {
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 interface Props extends TextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: Variant;
   color?: TextColor;
 }
 
@@ -42,10 +54,11 @@ export function Text({
   className,
   ...props
 }: Props): ReactElement {
-  const isTitle = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE
+      }
       className={clsx(
         VARIANT_CLASSES[variant],
         COLOR_CLASSES[color],

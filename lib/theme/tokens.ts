@@ -77,6 +77,8 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** The smallest scale at which a heading is as large as a subheading at `MAX_FONT_SCALE`. */
+export const MAX_HEADING_FONT_SCALE = 1.7;
 /** Titles, tab labels and segment labels grow less, as the system's own do. */
 export const MAX_TITLE_FONT_SCALE = 1.3;
 export const SCREEN_PADDING = 16;

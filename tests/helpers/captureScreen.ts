@@ -3,7 +3,11 @@ import { mkdir } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 
-import { MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE } from '@/lib/theme/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+} from '@/lib/theme/tokens';
 
 import { findAccessibilityViolations, findSmallTargets } from './auditScreen';
 
@@ -22,7 +26,9 @@ const FULL_PAGE = { ...LARGE_PHONE, height: 1700 };
 /** Imitates the phone's largest text size, which a browser lacks. */
 const LARGE_TEXT_STYLE = `
   :is(div, h1)[dir=auto]:not([aria-hidden]) { zoom: ${MAX_FONT_SCALE}; }
-  [class*='text-[28px]'], [class*='text-[40px]'],
+  input, textarea { font-size: ${MAX_FONT_SCALE}rem !important; }
+  [class*='text-[20px]'] { zoom: ${MAX_HEADING_FONT_SCALE} !important; }
+  [class*='text-[28px]'], [class*='text-[40px]'], h1.text-center[class*='text-[17px]'],
   :is([role=tab], [role=radiogroup].rounded-full) [dir=auto]:not([aria-hidden]) { zoom: ${MAX_TITLE_FONT_SCALE} !important; }`;
 
 async function applyVariant(

@@ -1,14 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { KitFly } from '@/lib/domain/catalog/fly';
 
 import { NoFliesFound } from './NoFliesFound';
 import { PatternTile } from './PatternTile';
-
-/** Above it, a long word of a pattern's name does not fit half the screen. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 interface Props {
   flies: readonly KitFly[];
@@ -23,11 +20,11 @@ export function PatternGrid({
   bottomInset = 0,
   onSelect,
 }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <FlashList
       data={flies}
-      numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
+      numColumns={isLargeText ? 1 : 2}
       keyExtractor={({ id }) => id}
       renderItem={({ item: fly }) => (
         <PatternTile fly={fly} onPress={() => onSelect(fly)} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatMonth, MONTHS } from '@/lib/domain/hatches/season';
 
 export function formatMonthFilter(month: number | null): string {
@@ -16,6 +17,8 @@ interface Props {
 }
 
 export function MonthSheet({ value, onSelect, onClose }: Props): ReactElement {
+  const monthClass = useIsLargeText() ? 'grow' : 'grow basis-2/5';
+
   function selectMonth(month: number | null): void {
     onClose();
     onSelect(month);
@@ -27,7 +30,7 @@ export function MonthSheet({ value, onSelect, onClose }: Props): ReactElement {
         {[null, ...MONTHS].map((month) => (
           <View
             key={formatMonthFilter(month)}
-            className={month === null ? 'w-full items-start' : 'grow basis-2/5'}
+            className={month === null ? 'w-full items-start' : monthClass}
           >
             <Chip
               label={formatMonthFilter(month)}
