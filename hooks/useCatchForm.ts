@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 
 import {
   getCatchDraftName,
@@ -73,14 +74,14 @@ export function useCatchForm(
   }, [defaultValues, location, manualFields, record, time, waters]);
   const autoFill = useConditions(unfilledRecord);
 
-  function applyFix(fix: LocationFields): void {
+  const applyFix = useLatestCallback((fix: LocationFields): void => {
     const changes = getChangedValues<CatchFormValues>(
       defaultValues,
       form.getValues()
     );
     form.setValue('location', fix);
     if (Object.keys(changes).length === 0) void draft.clearDraft();
-  }
+  });
 
   function buildRecord(values: ParsedCatchValues): CatchFields {
     const changedRecord = applyCatchChanges(

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { fetchConditions } from '@/lib/api/conditions';
 import {
@@ -49,14 +50,20 @@ export function useConditions(record: CatchFields): AutoFill {
     queryFn: request ? () => fetchConditions(functions, request) : skipToken,
     enabled: useAutoFillStatus(record) === 'incomplete',
   });
-  const filledRecord = feed ? fillConditions(record, feed) : record;
+  const filledRecord = useMemo(
+    () => (feed ? fillConditions(record, feed) : record),
+    [feed, record]
+  );
   const status = useAutoFillStatus(filledRecord);
 
-  return {
-    record: filledRecord,
-    feed,
-    status,
-    isFetching,
-    retryFetch: () => void refetch(),
-  };
+  return useMemo(
+    () => ({
+      record: filledRecord,
+      feed,
+      status,
+      isFetching,
+      retryFetch: () => void refetch(),
+    }),
+    [feed, filledRecord, isFetching, refetch, status]
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useCatalog } from '@/hooks/useCatalog';
@@ -26,11 +26,10 @@ const styles = StyleSheet.create({
   },
 });
 
-export function LikelyHatchRow({
-  conditions,
-}: {
-  conditions: HatchConditions;
-}): ReactElement {
+/** Memoized, because it scans every fly and its parent renders on each change of focus. */
+export const LikelyHatchRow = memo(function LikelyHatchRow(
+  conditions: HatchConditions
+): ReactElement {
   const hatches = listHatchesInSeason(useCatalog(), conditions);
   const inventory = useFlyInventory();
   const { width } = useWindowDimensions();
@@ -55,4 +54,4 @@ export function LikelyHatchRow({
       ))}
     </ScrollView>
   );
-}
+});

@@ -64,7 +64,7 @@ export function LikelyHatches(): ReactElement {
       >
         {reading && <WarmWaterBanner waterTempC={reading.waterTempC} />}
         {conditions ? (
-          <LikelyHatchRow key={conditions.region} conditions={conditions} />
+          <LikelyHatchRow key={conditions.region} {...conditions} />
         ) : (
           <NoRegionCard onPress={openSheet} />
         )}

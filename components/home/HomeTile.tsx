@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/Card';
@@ -14,7 +14,8 @@ interface Props {
   href: Href;
 }
 
-export function HomeTile({
+/** Memoized, because Home stays mounted and each save changes at most one tile. */
+export const HomeTile = memo(function HomeTile({
   title,
   subtitle,
   picture,
@@ -40,4 +41,4 @@ export function HomeTile({
       </View>
     </TouchableCard>
   );
-}
+});

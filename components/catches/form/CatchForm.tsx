@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FormProvider, type FieldErrors } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -29,7 +29,11 @@ function showTimeError({ time }: FieldErrors<CatchFormValues>): void {
   if (time) showToast({ tone: 'danger', title: 'Check the date and time' });
 }
 
-export function CatchForm({ record, isNew = false }: Props): ReactElement {
+/** Memoized, because its parent renders again when the catch is saved. */
+export const CatchForm = memo(function CatchForm({
+  record,
+  isNew = false,
+}: Props): ReactElement {
   const { saveRecord } = useRecordActions();
   const locateSavedCatch = useLocationFollowUp('catches');
   const [isLocating, setIsLocating] = useState(isNew);
@@ -93,4 +97,4 @@ export function CatchForm({ record, isNew = false }: Props): ReactElement {
       </Screen>
     </FormProvider>
   );
-}
+});

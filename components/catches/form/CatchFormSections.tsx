@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
@@ -35,7 +35,7 @@ function describeMetadata({ takenAt, position }: PhotoMetadata): string {
 }
 
 /** A gallery photo gives a new catch its time and position. A saved catch takes them only on request. */
-export function CatchFormSections({
+export const CatchFormSections = memo(function CatchFormSections({
   autoFill,
   ...locatingProps
 }: Props): ReactElement {
@@ -92,4 +92,4 @@ export function CatchFormSections({
       <ConditionsSection autoFill={autoFill} />
     </>
   );
-}
+});
