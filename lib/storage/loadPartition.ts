@@ -40,8 +40,9 @@ function decodeRecord(reference: RecordReference, json: string): Change {
   const fields = parseFields(json);
   const version = parseRecordVersion(collection, fields);
   const syncState = syncStateSchema.safeParse(fields.syncState).data;
+  // A property added after a spread can give each record its own hidden class, which slows every scan.
   return version && syncState
-    ? { type: 'setRecord', collection, record: { ...version, syncState } }
+    ? { type: 'setRecord', collection, record: { syncState, ...version } }
     : { type: 'quarantine', reference, value: json };
 }
 

@@ -6,7 +6,10 @@ export function imitatesSpecimen(
   fly: Pick<Fly, 'matchesInsect'>,
   specimen: Specimen
 ): boolean {
-  return fly.matchesInsect.some((match) => isSameSpecimen(match, specimen));
+  for (const match of fly.matchesInsect) {
+    if (isSameSpecimen(match, specimen)) return true;
+  }
+  return false;
 }
 
 /** Returns whether `fly` has one of the presentations and imitates one of the specimens of `advice`. */
