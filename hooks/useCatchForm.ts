@@ -7,8 +7,8 @@ import {
   getCatchDraftName,
   NEW_CATCH_DRAFT_NAME,
 } from '@/lib/catches/catchDraft';
+import { applyCatchChanges } from '@/lib/domain/catches/applyCatchChanges';
 import {
-  applyCatchChanges,
   createCatchFormSchema,
   getCatchFormValues,
   type CatchFormValues,

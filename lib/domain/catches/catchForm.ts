@@ -8,12 +8,10 @@ import {
   type ConditionField,
 } from '../records/catch';
 import { locationFieldsSchema, photoFieldsSchema } from '../records/fields';
-import type { WaterBody } from '../records/waterBody';
 import {
   createMeasurementSchema,
   type MeasurementValue,
 } from '../units/measurementSchema';
-import { canShareConditions, fillMoonPhase, setCondition } from './conditions';
 
 const { shape } = catchSchema;
 const flyFieldsSchema = catchSchema.pick({
@@ -104,52 +102,4 @@ export function getCatchFormValues(record: CatchFields): ParsedCatchValues {
     waterTempC: getManualValue('waterTempC'),
     moonPhase: getManualValue('moonPhase'),
   };
-}
-
-/**
- * Applies only `changes`, so that a GPS fix or readings that arrived during editing survive.
- * A new time, position or flow station clears the `auto` conditions for another auto-fill.
- */
-export function applyCatchChanges(
-  record: CatchFields,
-  changes: Partial<ParsedCatchValues>,
-  waters: readonly WaterBody[]
-): CatchFields {
-  const values = { ...getCatchFormValues(record), ...changes };
-  const {
-    species,
-    lengthMm,
-    weightG,
-    photo,
-    fly,
-    presentation,
-    time,
-    location,
-    note,
-  } = values;
-  let changedRecord: CatchFields = {
-    ...record,
-    ...photo,
-    ...fly,
-    ...time,
-    ...location,
-    species,
-    lengthMm,
-    weightG,
-    presentation,
-    note,
-  };
-
-  const isAutoStale = !canShareConditions(record, changedRecord, waters);
-  for (const field of conditionFieldSchema.options) {
-    if (values.manualFields.includes(field)) {
-      changedRecord = setCondition(changedRecord, field, {
-        value: values[field],
-        source: 'manual',
-      });
-    } else if (isAutoStale || record.fieldSources[field] === 'manual') {
-      changedRecord = setCondition(changedRecord, field, { value: null });
-    }
-  }
-  return fillMoonPhase(changedRecord);
 }

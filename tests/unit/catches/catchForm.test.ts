@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 
+import { applyCatchChanges } from '@/lib/domain/catches/applyCatchChanges';
 import {
-  applyCatchChanges,
   createCatchFormSchema,
   getCatchFormValues,
 } from '@/lib/domain/catches/catchForm';
