@@ -22,6 +22,6 @@ export async function chooseRise(riseLabel) {
 /** Returns the label of each fly on Match Result, such as "RS2 #20, Box 1, row F, slot 1". */
 export function getMatchedFlyLabels() {
   return screen
-    .getAllByRole('button', { name: /^[^.,·]+ #\d+/ })
+    .getAllByLabelText(/^[^.,]+ #\d+/)
     .map(({ props }) => props.accessibilityLabel);
 }

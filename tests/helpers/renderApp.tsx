@@ -19,11 +19,16 @@ interface Options extends Scenario {
   services?: Partial<Services>;
 }
 
-async function launchApp(services, path) {
+/** Renders the app without waiting for its launch to finish. */
+export async function mountApp(services, path) {
   // On Android, Expo Router restores the last navigation state of the same context.
   jest.requireMock('@/components/root/routeContext').routeContext =
     getMockContext('app');
   await renderAsync(<AppRoot services={services} initialPath={path} />);
+}
+
+async function launchApp(services, path) {
+  await mountApp(services, path);
   await waitFor(() => screen.UNSAFE_getByType(BackgroundTasks));
 }
 

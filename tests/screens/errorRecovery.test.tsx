@@ -1,8 +1,12 @@
-import { renderAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { AppRoot } from '@/components/root/AppRoot';
 import { createTestServices } from '@/tests/helpers/createTestServices';
-import { enterText, pressButton, renderApp } from '@/tests/helpers/renderApp';
+import {
+  enterText,
+  mountApp,
+  pressButton,
+  renderApp,
+} from '@/tests/helpers/renderApp';
 
 function BrokenPicker() {
   throw new Error('Native view is missing');
@@ -33,7 +37,7 @@ test('a storage failure at launch can be retried', async () => {
   jest
     .spyOn(services.storage, 'getItem')
     .mockRejectedValueOnce(new Error('Database is locked'));
-  await renderAsync(<AppRoot services={services} initialPath="/" />);
+  await mountApp(services, '/');
 
   await pressButton('Try again');
 

@@ -1,7 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { computeSha256 } from '@/functions/src/shared/computeSha256';
 import type { ModelManifest } from '@/lib/classifier/manifest';
 import { MODEL_MANIFEST_PATH } from '@/lib/domain/modelDocument';
 
@@ -13,7 +12,7 @@ export async function publishModelFiles(
   modelBytes: Uint8Array,
   manifest: ModelManifest
 ): Promise<void> {
-  const sha256 = createHash('sha256').update(modelBytes).digest('hex');
+  const sha256 = computeSha256(modelBytes);
   if (sha256 !== manifest.sha256) {
     throw new Error(
       `The model has SHA-256 ${sha256}; the manifest expects ${manifest.sha256}`
