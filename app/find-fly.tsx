@@ -10,7 +10,7 @@ export default function FindFlyScreen(): ReactElement {
   const { data: slotId } = idSchema.safeParse(useLocalSearchParams().slotId);
   return (
     <Screen title="Fly Box" isScrollable={false}>
-      <RecordsGate subject="your fly box" className="px-4">
+      <RecordsGate subject="your fly box" isStandalone>
         <FindFlyView key={slotId} slotId={slotId} />
       </RecordsGate>
     </Screen>

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 export default function SyncScreen(): ReactElement {
   return (
     <Screen title="Sync" isScrollable={false} footer={<SyncActionButton />}>
-      <RecordsGate subject="your records" className="px-4">
+      <RecordsGate subject="your records" isStandalone>
         <PendingItemList />
       </RecordsGate>
     </Screen>

@@ -29,7 +29,7 @@ export default function FlyBoxScreen(): ReactElement {
         </>
       }
     >
-      <RecordsGate subject="your fly box" className="px-4">
+      <RecordsGate subject="your fly box" isStandalone>
         <FlyBoxSections inventory={inventory} />
       </RecordsGate>
     </TabScreen>

@@ -10,7 +10,7 @@ export default function MapScreen(): ReactElement {
   if (useRecordsStatus().status === 'ready') return <HatchMap />;
   return (
     <TabScreen title="Hatch Map">
-      <RecordsGate subject="your map" className="px-4" />
+      <RecordsGate subject="your map" isStandalone />
     </TabScreen>
   );
 }

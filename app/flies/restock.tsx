@@ -40,7 +40,7 @@ export default function RestockScreen(): ReactElement {
         )
       }
     >
-      <RecordsGate subject="your restock list" className="px-4">
+      <RecordsGate subject="your restock list" isStandalone>
         <RestockList slots={slots} />
       </RecordsGate>
     </Screen>

@@ -9,7 +9,7 @@ export default function FlySearchScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Screen title="Search flies" isScrollable={false}>
-      <RecordsGate subject="your flies" className="px-4">
+      <RecordsGate subject="your flies" isStandalone>
         <FlySearch autoFocus bottomInset={insets.bottom} />
       </RecordsGate>
     </Screen>

@@ -19,7 +19,7 @@ export default function WatersScreen(): ReactElement {
         />
       }
     >
-      <RecordsGate subject="your waters" className="px-4 pt-1">
+      <RecordsGate subject="your waters" isStandalone>
         <SavedWaters />
       </RecordsGate>
     </Screen>

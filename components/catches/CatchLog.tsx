@@ -18,7 +18,7 @@ export function CatchLog(): ReactElement {
   const tabBarInset = useTabBarInset();
 
   return (
-    <RecordsGate subject="your catches" className="px-4 pt-2">
+    <RecordsGate subject="your catches" isStandalone>
       {hasCatches ? (
         <CatchList
           catches={filterState.catches}

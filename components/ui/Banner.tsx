@@ -37,7 +37,7 @@ export function Banner({
     >
       <Icon name={icon} color={tone} />
       {/* An action wider than a third of the row wraps below the text. */}
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1 py-3">
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2 py-3">
         <View className="grow basis-2/3 gap-0.5">
           <Text variant="label" color={tone}>
             {title}

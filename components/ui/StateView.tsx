@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { Button } from './Button';
 import { Text } from './Text';
@@ -29,7 +30,8 @@ export function StateView({
   action,
   children,
 }: Props): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
+  const isCompact = useIsLargeText() || height < COMPACT_WINDOW_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-2 px-4 py-4">
       <Image

@@ -22,7 +22,7 @@ export function TextButton({
     <Touchable
       label={label}
       onPress={onPress}
-      className="min-h-12 min-w-12 items-center justify-center"
+      className="min-h-12 min-w-12 items-center justify-center py-2"
     >
       <Text variant="label" color={color}>
         {label}
