@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 import { InsectCard } from '@/components/guide/insects/InsectCard';
 import { InsectKeyCard } from '@/components/identify/InsectKeyCard';
 import { Card } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/IconDisc';
+import { Illustration } from '@/components/ui/Illustration';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -28,11 +29,16 @@ export default function BugGuideScreen(): ReactElement {
     <Screen title="Bug Guide">
       <View className="gap-2.5">
         <InsectKeyCard />
-        <Card className="px-3 py-1">
+        <Card className="px-2">
           <ListRow
             title="Hatch chart"
             subtitle="What hatches when, by region"
-            leading={<IconDisc icon="chart-gantt" />}
+            leading={
+              <Illustration
+                source={SCENE_ILLUSTRATIONS['empty-hatch-log']}
+                className="h-[54px] w-[72px]"
+              />
+            }
             onPress={() => router.push('/hatch-chart')}
           />
         </Card>

@@ -56,7 +56,10 @@ function getMainAction(status: DeletionStatus, onRetry: () => void): Action {
     case 'signInRequired':
       return { label: 'Sign in', onPress: () => router.push('/welcome') };
     default:
-      return { label: 'Done', onPress: () => router.dismissTo('/') };
+      return {
+        label: status === 'wiping' ? 'Erasing…' : 'Done',
+        onPress: () => router.dismissTo('/'),
+      };
   }
 }
 

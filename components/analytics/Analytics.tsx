@@ -5,7 +5,6 @@ import { FilterChips } from '@/components/catches/filters/FilterChips';
 import { NoMatchesView } from '@/components/catches/filters/NoMatchesView';
 import { LOG_CATCH_ACTION } from '@/components/catches/logCatchAction';
 import { useTabBarInset } from '@/components/navigation/tabBarLayout';
-import { LockedCard } from '@/components/subscription/LockedCard';
 import { RecordsGate } from '@/components/ui/RecordsGate';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateView } from '@/components/ui/StateView';
@@ -14,6 +13,7 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { useRecords } from '@/hooks/useRecords';
 
 import { AnalyticsReport } from './AnalyticsReport';
+import { LockedCharts } from './LockedCharts';
 import { StatisticTiles } from './StatisticTiles';
 
 function AnalyticsContent({
@@ -60,7 +60,7 @@ export function Analytics(): ReactElement {
     <ScrollContent bottomInset={useTabBarInset()}>
       <RecordsGate subject="your catches">
         <AnalyticsContent isUnlocked={isUnlocked} />
-        {!isUnlocked && <LockedCard feature="analytics" />}
+        {!isUnlocked && <LockedCharts />}
       </RecordsGate>
     </ScrollContent>
   );

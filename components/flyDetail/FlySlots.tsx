@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { SCENE_ILLUSTRATIONS } from '@/assets/illustrations/scenes';
 import { SlotControls } from '@/components/flyBox/SlotControls';
@@ -27,10 +28,12 @@ export function FlySlots({ fly }: { fly: Fly }): ReactElement {
     <Section
       title="In your boxes"
       trailing={
-        <TextButton
-          label="Add to a box"
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <View className="-my-2.5">
+          <TextButton
+            label="Add to a box"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </View>
       }
     >
       {slots.map((slot) => (

@@ -57,7 +57,7 @@ export function FlowStationOption({
       ].join(', ')}
       picture={
         <View className="min-w-[72px] items-center justify-center gap-1 self-stretch rounded-xl bg-primary-surface p-2">
-          <Icon name="map-marker-distance" color="primary" />
+          <Icon name="gauge" color="primary" />
           <Text variant="label" color="primary">
             {distance}
           </Text>

@@ -70,7 +70,7 @@ export function NearbyFlowStations({
       <StateView
         scene="offline"
         title="Gauges need a connection"
-        message="Save this water now and choose its gauge when you have signal."
+        message="Save this water now and choose its gauge when you have a signal."
       />
     );
   }

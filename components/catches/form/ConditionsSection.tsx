@@ -66,6 +66,7 @@ function WeatherField({ autoFill }: Props): ReactElement {
       {...fieldProps}
       {...inputProps}
       icon={getWeatherIcon(value)}
+      placeholder="Such as overcast"
       returnKeyType="done"
       value={value ?? ''}
       onChangeText={onChange}

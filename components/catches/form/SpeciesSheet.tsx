@@ -55,7 +55,7 @@ export function SpeciesSheet({
         <TextField
           label="Search, or type any species"
           icon="magnify"
-          placeholder="Tiger trout"
+          placeholder="Such as tiger trout"
           autoCorrect={false}
           returnKeyType="done"
           value={query}
