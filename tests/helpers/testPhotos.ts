@@ -13,6 +13,11 @@ export function loadNymphPhoto() {
     .jpeg();
 }
 
+/** Returns a sharp pipeline for the app's own rising trout, which stands in for a catch photo. */
+export function loadTroutPhoto() {
+  return sharp('assets/illustrations/scenes/paywall.webp').jpeg();
+}
+
 export function loadBlurredPhoto() {
   return loadNymphPhoto().blur(40);
 }

@@ -22,6 +22,7 @@ test('Account for a subscriber, then signed out', async ({ page }) => {
 
   await setOnline(page, true);
   await page.getByText('Everything is backed up').waitFor();
+  await page.mouse.wheel(0, -1000);
   await captureScreen(page, 'account');
 
   await clickButton(page, 'Sign out');

@@ -12,6 +12,7 @@ import {
 import { createWaterInput } from '@/tests/helpers/factories/waterBody';
 import { openApp } from '@/tests/helpers/openApp';
 import { SAMPLE_TIME } from '@/tests/helpers/sync/sampleRecords';
+import { createDataUri, loadTroutPhoto } from '@/tests/helpers/testPhotos';
 
 const SUBSCRIBER = {
   login: 'subscriber',
@@ -165,6 +166,35 @@ test('editing a catch', async ({ page }) => {
 
   await clickLastButton(page, /^Moon phase:/);
   await captureScreen(page, 'catch-moon-picker');
+});
+
+test('catch with a gallery photo', async ({ page }) => {
+  await openApp(page, '/catches/complete', { ...SUBSCRIBER, records: RECORDS });
+  // The browser's gallery reads no EXIF tags.
+  const pickedPhoto = {
+    uri: await createDataUri(loadTroutPhoto()),
+    exif: {
+      DateTimeOriginal: '2026:04:18 14:05:00',
+      GPSLatitude: 45.35,
+      GPSLongitude: -111.73,
+    },
+  };
+  await page.evaluate((photo) => {
+    window.preview.services.gallery.pickPhoto = async () => photo;
+  }, pickedPhoto);
+
+  await clickLastButton(page, 'Edit catch');
+  await clickLastButton(page, 'Gallery');
+  await page.getByText("Use this photo's details?").waitFor();
+  await page
+    .getByText('Photo', { exact: true })
+    .evaluate((label) => label.scrollIntoView());
+  await captureScreen(page, 'catch-edit-photo');
+
+  await clickLastButton(page, 'Use them');
+  await clickLastButton(page, 'Save changes');
+  await page.getByText('Saturday, April 18, 2026 · 2:05 PM').waitFor();
+  await captureScreen(page, 'catch-detail-photo');
 });
 
 test('Analytics charts', async ({ page }) => {

@@ -1,9 +1,17 @@
 import { test } from '@/tests/helpers/browserTest';
 import { captureScreen } from '@/tests/helpers/captureScreen';
+import { createCatchLogInputs } from '@/tests/helpers/factories/catch';
+import { createHatchLogInputs } from '@/tests/helpers/factories/hatch';
 import { openApp } from '@/tests/helpers/openApp';
+import { SAMPLE_TIME } from '@/tests/helpers/sync/sampleRecords';
 
-test('Home for a subscriber', async ({ page }) => {
-  await openApp(page, '/', { login: 'subscriber' });
+test('Home for a subscriber on an April afternoon', async ({ page }) => {
+  await openApp(page, '/', {
+    login: 'subscriber',
+    now: SAMPLE_TIME,
+    records: [...createHatchLogInputs(14), ...createCatchLogInputs(31)],
+  });
+  await page.getByText('Up to date').waitFor();
   await captureScreen(page, 'home');
 });
 
