@@ -70,6 +70,7 @@ export function MatchChips({ query, onChange }: Props): ReactElement {
           <Chip
             key={field}
             role="button"
+            isCompact
             label={labels[field]}
             trailingIcon={field === openField ? 'chevron-up' : 'chevron-down'}
             isSelected={field === openField}

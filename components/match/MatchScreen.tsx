@@ -61,7 +61,7 @@ export function MatchScreen({
       <WarmWaterBanner waterTempC={waterTempC} />
       <MatchSummary
         observation={query}
-        hatchName={probable?.hatch.name}
+        probableHatch={probable?.hatch}
         result={result}
       />
       <MatchChips

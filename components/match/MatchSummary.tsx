@@ -1,32 +1,44 @@
+import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { INSECT_ILLUSTRATIONS } from '@/assets/illustrations/insects';
 import { openInsectPage } from '@/components/guide/openInsectPage';
 import { Card } from '@/components/ui/Card';
 import { Gradient } from '@/components/ui/Gradient';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getInsect, getStageGuide } from '@/lib/domain/catalog/insectLookup';
+import type { NamedHatch } from '@/lib/domain/catalog/namedHatch';
 import { listTraits } from '@/lib/domain/journal/identification';
 import type { MatchResult } from '@/lib/domain/matching/matchFlies';
 import type { Observation } from '@/lib/domain/matching/observation';
-import { getSpecimenKey } from '@/lib/domain/specimen';
+
+import { getInsectPicture } from './getInsectPicture';
+
+const MAX_PICTURE_HEIGHT = 124;
+/** This fraction of the window height keeps "Find in box" above the footer at 640 points. */
+const PICTURE_HEIGHT_FRACTION = 0.15;
 
 interface Props {
   observation: Observation;
-  hatchName: string | undefined;
+  probableHatch: NamedHatch | undefined;
   result: MatchResult;
 }
 
 export function MatchSummary({
   observation,
-  hatchName,
+  probableHatch,
   result,
 }: Props): ReactElement {
   const catalog = useCatalog();
+  const isLargeText = useIsLargeText();
+  const pictureHeight = Math.min(
+    MAX_PICTURE_HEIGHT,
+    useWindowDimensions().height * PICTURE_HEIGHT_FRACTION
+  );
   const { specimen } = observation;
   const { name } = getInsect(catalog, specimen.insectId);
   const traits = [
@@ -40,10 +52,13 @@ export function MatchSummary({
         label={[name, ...traits].join(', ')}
         accessibilityHint="Opens the insect's page"
         onPress={() => openInsectPage(specimen)}
-        className="flex-row items-center overflow-hidden rounded-t-card py-1 pl-4 pr-2"
+        className={clsx(
+          'overflow-hidden rounded-t-card py-1 pl-4 pr-2',
+          !isLargeText && 'flex-row items-center'
+        )}
       >
         <Gradient name="illustration" />
-        <View className="flex-1 items-start py-2">
+        <View className="min-w-[45%] shrink items-start py-1">
           <Text
             variant="title"
             color="illustration-foreground"
@@ -51,22 +66,24 @@ export function MatchSummary({
           >
             {name}
           </Text>
-          <Text variant="detail" color="illustration-foreground">
-            {traits.join(' · ')}
-          </Text>
-          {hatchName !== undefined && (
+          {traits.length > 0 && (
+            <Text variant="detail" color="illustration-foreground">
+              {traits.join(' · ')}
+            </Text>
+          )}
+          {probableHatch && (
             <View className="mt-2 max-w-full rounded-2xl bg-white px-2.5 py-1">
               <Text variant="tag" color="illustration-foreground">
-                Probably {hatchName}
+                Probably {probableHatch.name}
               </Text>
             </View>
           )}
         </View>
         <Image
-          source={INSECT_ILLUSTRATIONS[getSpecimenKey(specimen)]}
+          source={getInsectPicture(specimen, probableHatch)}
           accessibilityLabel=""
           contentFit="contain"
-          style={{ width: '43%', height: 124 }}
+          style={{ flexGrow: 1, minWidth: 108, height: pictureHeight }}
         />
       </Touchable>
       <View aria-live="polite" className="gap-1 px-4 py-3">

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,6 +10,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatSlot } from '@/lib/domain/flyBox/slot';
 import type { MatchedFly } from '@/lib/domain/matching/rankFlies';
 
@@ -19,15 +21,20 @@ interface Props extends MatchedFly {
 }
 
 export function TopFlyCard({ fly, slot, detail }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card className="gap-2.5 p-2.5">
       <Touchable
         label={getFlyLabel(fly, slot, detail)}
         onPress={() => router.push(`/flies/${fly.id}`)}
-        className="flex-row items-center gap-3"
+        className={clsx('gap-3', !isLargeText && 'flex-row items-center')}
       >
-        <FlyPicture fly={fly} isFullSize className="h-24 w-[38%]" />
-        <View className="flex-1 gap-1">
+        <FlyPicture
+          fly={fly}
+          isFullSize
+          className={isLargeText ? 'h-36' : 'h-24 w-[38%]'}
+        />
+        <View className="shrink gap-1">
           <FlyName fly={fly} variant="subheading" />
           {fly.owner === 'kit' && (
             <Text variant="detail" color="muted-foreground">

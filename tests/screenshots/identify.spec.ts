@@ -76,6 +76,19 @@ test('manual identification', async ({ page }) => {
   await captureScreen(page, 'match-result-colors');
 });
 
+test('Match Result for a named hatch', async ({ page }) => {
+  await openApp(
+    page,
+    '/identify/result?insectId=mayfly&stage=dun&riseType=none&hatchId=sulphur',
+    SUBSCRIBER
+  );
+  await page.getByText('Probably Sulphur').waitFor();
+  await captureScreen(page, 'match-result-named-hatch');
+
+  await page.getByText(/^3\. /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'match-result-no-takes');
+});
+
 test('Match Result without a subscription', async ({ page }) => {
   await openApp(
     page,
