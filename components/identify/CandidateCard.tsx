@@ -49,7 +49,7 @@ export function CandidateCard({
   );
 
   const stagePicker = selectedStage !== null && otherStages.length > 0 && (
-    <View className="mx-2 border-t border-border pb-1.5 pt-2">
+    <View className="mx-2 gap-1.5 border-t border-border py-2">
       <Text variant="tag" color="muted-foreground">
         Or is it another stage?
       </Text>
@@ -67,12 +67,12 @@ export function CandidateCard({
     <ChoiceCard
       label={[name, formatConfidence(confidence), ...features].join(', ')}
       picture={
-        <View className="items-center gap-1">
+        <View className="w-[104px] items-center gap-1">
           <Illustration
             source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}
-            className="h-[78px] w-[104px]"
+            className="h-[78px] w-full"
           />
-          <View>
+          <View className="max-w-full">
             <Badge
               label={formatConfidence(confidence)}
               tone={

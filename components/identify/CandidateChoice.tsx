@@ -90,7 +90,7 @@ export function CandidateChoice({
         message={
           isConfident
             ? 'Our best match. Check it against the features below.'
-            : 'A sharp, close photo on a plain background works best. These are only guesses.'
+            : 'These are only guesses. A sharp, close photo on a plain background works best.'
         }
       />
       {secondOpinion.isSuccess && (

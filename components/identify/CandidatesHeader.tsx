@@ -1,7 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { CropRect, ImageFile } from '@/lib/services/imageEditor';
 
 import { CroppedPhoto } from './CroppedPhoto';
@@ -19,10 +21,11 @@ export function CandidatesHeader({
   title,
   message,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="flex-row items-center gap-4">
+    <View className={clsx('gap-4', !isLargeText && 'flex-row items-center')}>
       <CroppedPhoto image={image} crop={crop} />
-      <View aria-live="polite" className="flex-1 gap-1">
+      <View aria-live="polite" className="shrink gap-1">
         <Text role="heading" variant="title">
           {title}
         </Text>

@@ -59,7 +59,7 @@ export function CandidatesStep({ image }: { image: ImageFile }): ReactElement {
         image={image}
         crop={crop ?? getCenterSquare(image)}
         title="Taking a look…"
-        message="This happens on your phone, with no signal."
+        message="This happens on your phone. No signal needed."
       />
       <Skeleton label="Identifying the insect" rowCount={3} />
     </Screen>

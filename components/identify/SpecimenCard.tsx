@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { TouchableCard } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import {
   formatSpecimen,
   getStageGuide,
@@ -14,13 +16,14 @@ import { getSpecimenKey, type Specimen } from '@/lib/domain/specimen';
 
 import { openRiseReading } from './openRiseReading';
 
-/** Half of a row in Manual Selection. */
+/** One choice in the grid of Manual Selection. */
 export function SpecimenCard({
   specimen,
 }: {
   specimen: Specimen;
 }): ReactElement {
   const catalog = useCatalog();
+  const isLargeText = useIsLargeText();
   const name = formatSpecimen(catalog, specimen);
   const [feature] = getStageGuide(catalog, specimen).features;
 
@@ -29,7 +32,7 @@ export function SpecimenCard({
       label={name}
       accessibilityHint={feature}
       onPress={() => openRiseReading(specimen)}
-      className="w-[48.5%] gap-2 p-2"
+      className={clsx('gap-2 p-2', isLargeText ? 'w-full' : 'w-[48.5%]')}
     >
       <Illustration
         source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}

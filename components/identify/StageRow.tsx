@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { INSECT_THUMBNAILS } from '@/assets/illustrations/insects';
+import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,15 +20,16 @@ export function StageRow({ specimen, onPress }: Props): ReactElement {
     <Touchable
       label={cue}
       onPress={onPress}
-      className="flex-row items-center gap-3 py-1"
+      className="flex-row items-center gap-3 rounded-button bg-surface-muted py-1 pl-1 pr-3"
     >
       <Illustration
         source={INSECT_THUMBNAILS[getSpecimenKey(specimen)]}
         className="h-[42px] w-14"
       />
-      <Text variant="detail" color="primary" className="flex-1">
+      <Text variant="detail" className="flex-1">
         {cue}
       </Text>
+      <Icon name="swap-horizontal" size={20} color="primary" />
     </Touchable>
   );
 }
