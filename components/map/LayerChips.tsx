@@ -24,6 +24,7 @@ export function LayerChips({ layers, onToggle }: Props): ReactElement {
         <Chip
           key={layer}
           role="checkbox"
+          isCompact
           label={label}
           trailingIcon={
             layer === 'guide' && isGuideLocked ? 'lock-outline' : undefined

@@ -21,7 +21,7 @@ export interface MarkerContentProps {
 /** A report is above its position and a station below, so that neither hides a catch at the same spot. */
 const STYLES_BY_KIND: Record<MapItemKind, MarkerStyle> = {
   hatch: {
-    icon: 'butterfly',
+    icon: 'bug',
     fillClass: 'bg-warning-surface',
     color: 'warning',
     anchorY: 0.5,
@@ -42,7 +42,7 @@ const STYLES_BY_KIND: Record<MapItemKind, MarkerStyle> = {
     zIndex: 3,
   },
   report: {
-    icon: 'butterfly',
+    icon: 'bug',
     fillClass: 'bg-orange',
     color: 'white',
     anchorY: 1,
