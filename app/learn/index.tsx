@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TutorialCard } from '@/components/learn/TutorialCard';
@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import {
   tutorialCategorySchema,
   type TutorialCategory,
@@ -26,13 +27,12 @@ const CATEGORY_OPTIONS = tutorialCategorySchema.options.map((value) => ({
   label: CATEGORIES[value].label,
 }));
 const CELL_PADDING = 6;
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 export default function LearnScreen(): ReactElement {
   const [category, setCategory] = useState<TutorialCategory>('knot');
   const { tutorials } = useCatalog();
   const hasFullAccess = useEntitlement().canUse('tutorials');
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   return (
@@ -49,7 +49,7 @@ export default function LearnScreen(): ReactElement {
         key={category}
         data={tutorials.filter((tutorial) => tutorial.category === category)}
         keyExtractor={(tutorial) => tutorial.id}
-        numColumns={fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1}
+        numColumns={isLargeText ? 1 : 2}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -24,7 +25,10 @@ export function WaterCard({
     <TouchableCard
       label={`${name}, ${detail}${isSelected ? ', selected' : ''}`}
       onPress={onPress}
-      className="flex-row items-center gap-3 p-2.5"
+      className={clsx(
+        'flex-row items-center gap-3 border-2 p-2',
+        isSelected ? 'border-primary' : 'border-transparent'
+      )}
     >
       <SceneThumbnail scene="empty-water" />
       <View className="flex-1 gap-0.5">

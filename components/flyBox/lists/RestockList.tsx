@@ -62,7 +62,7 @@ export function RestockList({
       ListHeaderComponent={
         <View className="min-h-12 justify-center">
           <Section
-            title={`Out of ${formatCount(slots.length, 'fly', 'flies')}`}
+            title={`${formatCount(slots.length, 'fly', 'flies')} to replace`}
             trailing={
               slots.length > 1 && (
                 <TextButton
