@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { LogCatchButton } from '@/components/catches/LogCatchButton';
 import { WarmWaterBanner } from '@/components/catches/WarmWaterBanner';
@@ -37,12 +37,17 @@ export function MatchScreen({
     ? null
     : probableToday;
   const waterTempC = useWaterReading()?.waterTempC ?? null;
-  const query = probable
-    ? { ...chosenQuery, hookSize: probable.hookSize, color: probable.color }
-    : chosenQuery;
+  const { hookSize, color } = probable ?? chosenQuery;
+  const query = useMemo(
+    () => ({ ...chosenQuery, hookSize, color }),
+    [chosenQuery, color, hookSize]
+  );
   const identification = useIdentification(query);
 
-  const result = matchFlies(catalog, inventory, query);
+  const result = useMemo(
+    () => matchFlies(catalog, inventory, query),
+    [catalog, inventory, query]
+  );
   const { topFlyPresentation } = result;
   const topFly = result.flies[0].fly;
 

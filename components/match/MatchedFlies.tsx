@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { FlyCard } from '@/components/flies/FlyCard';
 import { Section } from '@/components/ui/Section';
@@ -9,7 +9,11 @@ import type { MatchedFly } from '@/lib/domain/matching/rankFlies';
 
 import { TopFlyCard } from './TopFlyCard';
 
-export function MatchedFlies({ flies }: { flies: MatchedFly[] }): ReactElement {
+export const MatchedFlies = memo(function MatchedFlies({
+  flies,
+}: {
+  flies: MatchedFly[];
+}): ReactElement {
   const canSeeSlots = useEntitlement().canUse('slots');
   const catchCounts = useCatchCountsByFly();
 
@@ -37,4 +41,4 @@ export function MatchedFlies({ flies }: { flies: MatchedFly[] }): ReactElement {
       })}
     </Section>
   );
-}
+});

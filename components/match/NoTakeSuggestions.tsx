@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TutorialRow } from '@/components/learn/TutorialRow';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +11,7 @@ import { getNoTakeSuggestions } from '@/lib/domain/matching/suggestions';
 
 import { SuggestedFlyRow } from './SuggestedFlyRow';
 
-export function NoTakeSuggestions({
+export const NoTakeSuggestions = memo(function NoTakeSuggestions({
   query,
 }: {
   query: MatchQuery;
@@ -48,4 +48,4 @@ export function NoTakeSuggestions({
       })}
     </Section>
   );
-}
+});

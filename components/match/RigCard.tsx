@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TutorialRow } from '@/components/learn/TutorialRow';
@@ -17,7 +17,10 @@ interface Props {
 }
 
 /** Leader, tippet and depth for `fly`, with links to its rig and knot tutorials. */
-export function RigCard({ fly, presentation }: Props): ReactElement {
+export const RigCard = memo(function RigCard({
+  fly,
+  presentation,
+}: Props): ReactElement {
   const catalog = useCatalog();
   const rig = getRig(catalog, presentation, fly.hookSize);
   const figures = { Leader: rig.leader, Tippet: rig.tippet, Depth: rig.depth };
@@ -49,4 +52,4 @@ export function RigCard({ fly, presentation }: Props): ReactElement {
       </View>
     </Card>
   );
-}
+});
