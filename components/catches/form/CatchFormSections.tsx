@@ -31,7 +31,7 @@ function describeMetadata({ takenAt, position }: PhotoMetadata): string {
     position && 'Has a pin',
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 /** A gallery photo gives a new catch its time and position. A saved catch takes them only on request. */
