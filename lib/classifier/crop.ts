@@ -1,3 +1,4 @@
+import { clamp } from '@/lib/domain/clamp';
 import type { CropRect, ImageFile } from '@/lib/services/imageEditor';
 
 export type ImageSize = Pick<ImageFile, 'width' | 'height'>;
@@ -14,7 +15,7 @@ export interface Region {
 const MIN_CROP_FRACTION = 0.1;
 
 function roundWithin(value: number, min: number, max: number): number {
-  return Math.min(Math.max(Math.round(value), min), max);
+  return clamp(Math.round(value), min, max);
 }
 
 export function getFullFrame({ width, height }: ImageSize): CropRect {

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { clamp } from '@/lib/domain/clamp';
+
 import { mapWithProgress } from '../progress';
 import type { Photo } from './photoIndex';
 import { PADDED_SOURCE } from './sources';
@@ -54,7 +56,7 @@ function getOpacity([red, green, blue]: Color, background: Color): number {
   const opacity =
     (distance - TRANSPARENT_DISTANCE) /
     (OPAQUE_DISTANCE - TRANSPARENT_DISTANCE);
-  return Math.min(Math.max(opacity, 0), 1);
+  return clamp(opacity, 0, 1);
 }
 
 function getWhiteBalanceGains(background: Color): number[] {
