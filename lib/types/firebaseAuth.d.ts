@@ -2,5 +2,7 @@ import 'firebase/auth';
 
 // The React Native build exports this function, but the default typings omit it.
 declare module 'firebase/auth' {
-  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+  export function getReactNativePersistence(
+    storage: ReactNativeAsyncStorage
+  ): Persistence;
 }

@@ -10,12 +10,10 @@ jest.mock('react-native-fast-tflite', () => ({
 
 test('the bundled model loads from a local file, on the CPU', async () => {
   const localUri = 'file:///cache/classifier.tflite';
-  jest
-    .spyOn(Asset, 'fromModule')
-    .mockReturnValue({
-      uri: 'assets_model_classifier',
-      downloadAsync: async () => ({ localUri }),
-    });
+  jest.spyOn(Asset, 'fromModule').mockReturnValue({
+    uri: 'assets_model_classifier',
+    downloadAsync: async () => ({ localUri }),
+  });
 
   await deviceModelRuntime.loadModel(await getBundledModelUri());
 

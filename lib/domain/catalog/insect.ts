@@ -18,7 +18,6 @@ export const insectGroupSchema = z.object({
   id: groupIdSchema,
   label: textSchema,
 });
-export type InsectGroup = z.infer<typeof insectGroupSchema>;
 
 const stageGuideSchema = z.object({
   stage: stageSchema,

@@ -6,10 +6,7 @@ import { matchesSearch, normalizeName } from '../search';
 const MAX_NEARBY_DISTANCE_KM = 8;
 
 /** Returns Infinity when `water` or `origin` has no position. */
-export function getWaterDistanceKm(
-  water: WaterBody,
-  origin: Position | null
-): number {
+function getWaterDistanceKm(water: WaterBody, origin: Position | null): number {
   const position = getPosition(water);
   return position && origin ? getDistanceKm(origin, position) : Infinity;
 }

@@ -4,7 +4,7 @@ import { latitudeSchema, longitudeSchema } from '../position';
 import { instantSchema } from '../time';
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 4000;
+const MAX_NOTE_LENGTH = 4000;
 export const MAX_PHOTO_BYTE_COUNT = 900_000;
 export const MAX_PHOTO_SIDE_PX = 1600;
 
