@@ -22,6 +22,15 @@ export function getFullFrame({ width, height }: ImageSize): CropRect {
   return { originX: 0, originY: 0, width, height };
 }
 
+export function isSameCrop(left: CropRect, right: CropRect): boolean {
+  return (
+    left.originX === right.originX &&
+    left.originY === right.originY &&
+    left.width === right.width &&
+    left.height === right.height
+  );
+}
+
 /** Shrinks and shifts `region` as little as needed to lie inside `image`. */
 function fitRegion(region: Region, image: ImageSize): CropRect {
   const width = roundWithin(region.width, 1, image.width);

@@ -25,21 +25,29 @@ export interface ViewGroup {
   orientations: readonly Orientation[];
 }
 
-/** With the crop proposal and the crop itself, three forward passes. */
+/** With the crop proposal and the crop itself, at most three forward passes. */
 export const DEVICE_VIEWS: readonly ViewGroup[] = [
   { scale: 1.05, orientations: [{ flipX: true }] },
 ];
 
+export interface FrameScan<Output> {
+  output: Output;
+  proposedCrop: CropRect;
+}
+
 export interface ImageScanner<Output> {
-  proposeCrop(image: ImageFile): Promise<CropRect>;
+  /** Runs the model on the whole of `image`. */
+  scanFrame(image: ImageFile): Promise<FrameScan<Output>>;
   /**
    * Runs the model on `crop`, by default the proposed crop, and then on `views`
-   * of the subject found there. Returns one output per pass.
+   * of the subject found there, unless `isDecisive` accepts the crop's output.
+   * Returns one output per pass.
    */
   scanViews(
     image: ImageFile,
     views: readonly ViewGroup[],
-    crop?: CropRect
+    crop?: CropRect,
+    isDecisive?: (cropOutput: Output) => boolean
   ): Promise<Output[]>;
 }
 
@@ -54,20 +62,23 @@ export function createImageScanner<Output extends { saliency: number[] }>(
     return readPixels(imageEditor, image, crop, inputSize);
   }
 
-  async function proposeCrop(image: ImageFile): Promise<CropRect> {
+  async function scanFrame(image: ImageFile): Promise<FrameScan<Output>> {
     const frame = getFullFrame(image);
-    const { saliency } = await runModel(await readCrop(image, frame));
-    const subject = locateSubject(saliency, frame, image);
-    return getSquareCrop(subject, PROPOSED_CROP_SCALE, image);
+    const output = await runModel(await readCrop(image, frame));
+    const subject = locateSubject(output.saliency, frame, image);
+    const proposedCrop = getSquareCrop(subject, PROPOSED_CROP_SCALE, image);
+    return { output, proposedCrop };
   }
 
   async function scanViews(
     image: ImageFile,
     views: readonly ViewGroup[],
-    chosenCrop?: CropRect
+    chosenCrop?: CropRect,
+    isDecisive?: (cropOutput: Output) => boolean
   ): Promise<Output[]> {
-    const crop = chosenCrop ?? (await proposeCrop(image));
+    const crop = chosenCrop ?? (await scanFrame(image)).proposedCrop;
     const cropOutput = await runModel(await readCrop(image, crop));
+    if (isDecisive?.(cropOutput)) return [cropOutput];
     const subject = locateSubject(cropOutput.saliency, crop, image);
     const outputs = [cropOutput];
     for (const { scale, orientations } of views) {
@@ -81,5 +92,5 @@ export function createImageScanner<Output extends { saliency: number[] }>(
     return outputs;
   }
 
-  return { proposeCrop, scanViews };
+  return { scanFrame, scanViews };
 }

@@ -48,9 +48,9 @@ test('shows the model only the surroundings of a chosen crop', async () => {
 });
 
 test('is not confident when the views disagree', async () => {
-  const model = createFakeModel({ logits: [9, 0, 0, 0, 0] });
+  const model = createFakeModel({ logits: [2, 0, 0, 0, 0] });
   model.run.mockImplementationOnce(
-    createFakeModel({ logits: [0, 9, 0, 0, 0] }).run
+    createFakeModel({ logits: [0, 2, 0, 0, 0] }).run
   );
   const image = await createImageFile(createCanvas(100, 100));
   const crop = { originX: 0, originY: 0, width: 100, height: 100 };

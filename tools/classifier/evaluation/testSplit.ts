@@ -28,7 +28,11 @@ export async function predictTestSplit(
     imageEditor: sharpImageEditor,
   };
   const device = createClassifier(options);
-  const server = createClassifier({ ...options, views: SECOND_OPINION_VIEWS });
+  const server = createClassifier({
+    ...options,
+    views: SECOND_OPINION_VIEWS,
+    allowEarlyExit: false,
+  });
 
   async function predictImage(
     photo: Photo,

@@ -29,6 +29,7 @@ async function getClassifier(modelPath: string): Promise<Classifier> {
       manifest: bundledManifest,
       imageEditor: sharpImageEditor,
       views: SECOND_OPINION_VIEWS,
+      allowEarlyExit: false,
     });
   classifiersByPath.set(modelPath, classifier);
   return classifier;
