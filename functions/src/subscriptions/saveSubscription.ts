@@ -35,14 +35,15 @@ async function readDocument(
     : null;
 }
 
+/** A user's token never changes, so this query needs no transaction. */
 async function findBuyerId(
-  transaction: Transaction,
   accountToken: string | null
 ): Promise<string | null> {
   if (accountToken === null) return null;
-  const users = await transaction.get(
-    usersCollection.where('storeAccountToken', '==', accountToken).limit(1)
-  );
+  const users = await usersCollection
+    .where('storeAccountToken', '==', accountToken)
+    .limit(1)
+    .get();
   return users.docs[0]?.id ?? null;
 }
 
@@ -74,7 +75,7 @@ function markDocumentReplaced(
  * Stores `subscription` if `userId` owns it, and resolves to the owner's ID. The
  * owner is the user whose token the purchase carries, or else the first to present it.
  */
-export function saveSubscription(
+export async function saveSubscription(
   userId: string,
   store: Receipt['store'],
   subscription: StoreSubscription
@@ -88,13 +89,11 @@ export function saveSubscription(
     willRenew,
   } = subscription;
   const receipt = { store, purchaseId };
+  const buyerId = await findBuyerId(accountToken);
 
   return firestore.runTransaction(async (transaction) => {
     const stored = await readDocument(transaction, receipt);
-    const ownerId =
-      (await findBuyerId(transaction, accountToken)) ??
-      stored?.userId ??
-      userId;
+    const ownerId = buyerId ?? stored?.userId ?? userId;
     const isReplaced = stored?.refreshUntil === null;
     if (ownerId !== userId || isReplaced) return ownerId;
 

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Transaction } from 'firebase-admin/firestore';
-
 import {
   deriveSubscription,
   kitGrantSchema,
@@ -17,13 +15,16 @@ import { readUserDocument, usersCollection } from '../shared/users';
 import { countFreeIdentifications } from './countFreeIdentifications';
 import { getKitGrantsCollection, getSubscriptionsQuery } from './references';
 
+/**
+ * Call it after a transaction has read the user's document, whose lock orders
+ * concurrent updates. The queries take no locks, so they cannot deadlock with a purchase.
+ */
 async function readSubscriptionFields(
-  transaction: Transaction,
   userId: string
 ): Promise<SubscriptionFields> {
   const [kitGrants, storeGrants] = await Promise.all([
-    transaction.get(getKitGrantsCollection(userId)),
-    transaction.get(getSubscriptionsQuery(userId)),
+    getKitGrantsCollection(userId).get(),
+    getSubscriptionsQuery(userId).get(),
   ]);
   return deriveSubscription(
     kitGrants.docs.map((document) => kitGrantSchema.parse(document.data())),
@@ -35,9 +36,10 @@ async function readSubscriptionFields(
 /** Writes the `sub*` fields that the user's grants imply. */
 export function updateSubscriptionFields(userId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
+    await readUserDocument(transaction, userId);
     transaction.update(
       usersCollection.doc(userId),
-      await readSubscriptionFields(transaction, userId)
+      await readSubscriptionFields(userId)
     );
   });
 }
@@ -50,7 +52,7 @@ export function updateStatus(
   return firestore.runTransaction(async (transaction) => {
     const user = await readUserDocument(transaction, userId);
     const storedProfile = userProfileSchema.parse(user);
-    const subscription = await readSubscriptionFields(transaction, userId);
+    const subscription = await readSubscriptionFields(userId);
 
     const now = Date.now();
     const freeIdsMonth = getMonthKey(now, utcOffsetMinutes);
