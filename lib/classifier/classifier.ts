@@ -23,8 +23,8 @@ import type {
 import type { LoadedModel } from '@/lib/services/modelRuntime';
 
 /** Lower values add false aquatic answers in cross-validation. */
-const FRAME_EXIT_CONFIDENCE = 0.95;
-const CROP_EXIT_CONFIDENCE = 0.8;
+const FRAME_EXIT_CONFIDENCE = 0.98;
+const CROP_EXIT_CONFIDENCE = 0.9;
 
 /** Both methods reject with `ImageTooSmallError` for a thumbnail. */
 export interface Classifier {

@@ -25,10 +25,10 @@ async function createFixture(confidence, options = {}) {
 }
 
 test.each([
-  [0.96, 1],
-  [0.94, 2],
-  [0.81, 2],
-  [0.79, 3],
+  [0.99, 1],
+  [0.97, 2],
+  [0.91, 2],
+  [0.89, 3],
   [0.01, 3],
 ])('confidence %d takes %i passes', async (confidence, expectedCount) => {
   const { classifier, image, model } = await createFixture(confidence);
