@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { RISEFORM_KIT_ID } from '@/lib/domain/catalog/kitLayout';
 import {
   DEFAULT_PROFILE,
   type Account,
@@ -25,7 +26,7 @@ export interface TestUser {
 export function createLoginProfile(kind: LoginKind, now: number): UserProfile {
   const subscriber: UserProfile = {
     ...DEFAULT_PROFILE,
-    kitId: 'riseform-200',
+    kitId: RISEFORM_KIT_ID,
     subStatus: 'active',
     subSource: 'kit',
     subExpiresAt: now + 300 * millisecondsInDay,

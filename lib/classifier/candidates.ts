@@ -1,8 +1,8 @@
 import type { ModelManifest } from '@/lib/classifier/manifest';
+import { MAX_CANDIDATE_COUNT } from '@/lib/domain/records/hatch';
 import type { Candidate } from '@/lib/domain/specimen';
 
 export const CONFIDENCE_THRESHOLD = 0.55;
-const CANDIDATE_COUNT = 3;
 
 export interface Classification {
   /** Whether the first candidate reaches `CONFIDENCE_THRESHOLD`. */
@@ -24,7 +24,7 @@ export function rankCandidates(
       label ? [{ ...label, confidence: probabilities[index] }] : []
     )
     .sort((left, right) => right.confidence - left.confidence)
-    .slice(0, CANDIDATE_COUNT);
+    .slice(0, MAX_CANDIDATE_COUNT);
   const isConfident = candidates.some(
     ({ confidence }) => confidence >= CONFIDENCE_THRESHOLD
   );

@@ -1,7 +1,8 @@
 import type { ImageSize } from '@/lib/classifier/crop';
+import { MAX_PHOTO_SIDE_PX } from '@/lib/domain/records/fields';
 
 /** The `maxSide` at which a photo is normalized before classification. */
-export const MAX_IMAGE_SIDE = 1600;
+export const MAX_IMAGE_SIDE = MAX_PHOTO_SIDE_PX;
 const MIN_IMAGE_SIDE = 32;
 
 export class ImageTooSmallError extends Error {

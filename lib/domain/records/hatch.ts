@@ -17,7 +17,7 @@ import {
   photoFieldsSchema,
 } from './fields';
 
-const MAX_CANDIDATE_COUNT = 3;
+export const MAX_CANDIDATE_COUNT = 3;
 export const MAX_MATCHED_FLY_COUNT = 5;
 
 export const identificationSchema = baseRecordSchema.extend({
