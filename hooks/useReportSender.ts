@@ -1,11 +1,17 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { createGuideReport } from '@/lib/domain/reports/guideReport';
 import {
   hasUnsentChanges,
   REFUSAL_MESSAGES,
   type ReportRefusal,
 } from '@/lib/domain/reports/reportQueue';
+import type { Account } from '@/lib/domain/user';
+import {
+  cachePostedReport,
+  evictPostedReport,
+} from '@/lib/reports/postedReportCache';
 import { reportKeys } from '@/lib/reports/queryKeys';
 import { sendReportQueue } from '@/lib/reports/sendReportQueue';
 import { showToast } from '@/lib/toast';
@@ -13,7 +19,7 @@ import { showToast } from '@/lib/toast';
 import { useServices } from './useAppContext';
 import { useIsOnline } from './useConnection';
 import { useReportQueue } from './useReportQueue';
-import { useAuthenticatedUserId } from './useSession';
+import { useAccount, useAuthenticatedUserId } from './useSession';
 
 const RETRY_INTERVAL_MS = 30_000;
 
@@ -30,30 +36,30 @@ export function useReportSender(): void {
   const services = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const account = useAccount();
   const authenticatedUserId = useAuthenticatedUserId();
   const queue = useReportQueue();
 
   const { mutate: sendQueue } = useMutation({
-    mutationFn: (userId: string) =>
-      sendReportQueue(services, userId, showRefusal),
-    // In this order, a sent report is always in one of the two queries, so its pin never disappears.
-    async onSettled(_result, _error, userId) {
-      await queryClient.invalidateQueries({
-        queryKey: reportKeys.getPostedKey(userId),
-      });
-      await queryClient.invalidateQueries({
-        queryKey: reportKeys.getQueueKey(userId),
-      });
-    },
+    mutationFn: (reporter: Account) =>
+      sendReportQueue(services, reporter.userId, {
+        onPosted: (request) =>
+          cachePostedReport(queryClient, createGuideReport(request, reporter)),
+        onWithdrawn: (id) =>
+          evictPostedReport(queryClient, reporter.userId, id),
+        onRefused: showRefusal,
+      }),
+    onSettled: (_result, _error, { userId }) =>
+      queryClient.invalidateQueries({
+        queryKey: reportKeys.getOwnerKey(userId),
+      }),
   });
 
   useEffect(() => {
-    if (!isOnline || !authenticatedUserId || !hasUnsentChanges(queue)) return;
-    sendQueue(authenticatedUserId);
-    const timer = setInterval(
-      () => sendQueue(authenticatedUserId),
-      RETRY_INTERVAL_MS
-    );
+    if (!isOnline || !hasUnsentChanges(queue)) return;
+    if (!account || account.userId !== authenticatedUserId) return;
+    sendQueue(account);
+    const timer = setInterval(() => sendQueue(account), RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [authenticatedUserId, isOnline, queue, sendQueue]);
+  }, [account, authenticatedUserId, isOnline, queue, sendQueue]);
 }

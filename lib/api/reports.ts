@@ -26,8 +26,8 @@ const MAX_REPORT_COUNT = 2000;
 
 export interface GuideReportList {
   reports: GuideReport[];
-  /** The sum of `expiresAt`, which each post, withdrawal and expiry changes. */
-  checksum: number;
+  /** The sum of `expiresAt`, which each post, withdrawal and expiry changes. Null after a local change. */
+  checksum: number | null;
 }
 
 /**

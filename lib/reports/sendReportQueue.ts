@@ -19,6 +19,13 @@ import { readReportQueue, updateReportQueue } from './storedReportQueue';
 
 type QueueServices = Pick<Services, 'firebase' | 'storage'>;
 
+/** Each handler settles before its change leaves the stored queue. */
+export interface ReportQueueHandlers {
+  onPosted: (request: ReportRequest) => Promise<void>;
+  onWithdrawn: (id: string) => Promise<void>;
+  onRefused: (refusal: ReportRefusal) => void;
+}
+
 const REFUSALS_BY_ERROR_CODE: Partial<Record<string, ReportRefusal>> = {
   'functions/permission-denied': 'not_guide',
   'functions/out-of-range': 'too_old',
@@ -43,25 +50,29 @@ async function getRefusal(call: Promise<void>): Promise<ReportRefusal | null> {
 async function sendPost(
   { firebase, storage }: QueueServices,
   userId: string,
-  request: ReportRequest
-): Promise<ReportRefusal | null> {
+  request: ReportRequest,
+  { onPosted, onRefused }: ReportQueueHandlers
+): Promise<void> {
   await refreshGuideClaim(firebase.auth);
   const refusal = await getRefusal(postReport(firebase.functions, request));
+  if (refusal) onRefused(refusal);
+  else await onPosted(request);
   await updateReportQueue(storage, userId, (queue) =>
     refusal
       ? refusePost(queue, request.id, refusal)
       : removePost(queue, request.id)
   );
-  return refusal;
 }
 
 async function sendWithdrawal(
   { firebase, storage }: QueueServices,
   userId: string,
-  id: string
+  id: string,
+  { onWithdrawn }: ReportQueueHandlers
 ): Promise<void> {
   // A refusal means that this user has no such report, so the withdrawal is complete.
   await getRefusal(withdrawReport(firebase.functions, id));
+  await onWithdrawn(id);
   await updateReportQueue(storage, userId, (queue) =>
     removeWithdrawal(queue, id)
   );
@@ -74,7 +85,7 @@ async function sendWithdrawal(
 export function sendReportQueue(
   services: QueueServices,
   userId: string,
-  onRefusal: (refusal: ReportRefusal) => void
+  handlers: ReportQueueHandlers
 ): Promise<void> {
   return runExclusively(async () => {
     while (services.firebase.auth.currentUser?.uid === userId) {
@@ -84,10 +95,9 @@ export function sendReportQueue(
       );
       const nextPost = posts.find(({ refusal }) => refusal === null);
       if (withdrawnIds.length > 0) {
-        await sendWithdrawal(services, userId, withdrawnIds[0]);
+        await sendWithdrawal(services, userId, withdrawnIds[0], handlers);
       } else if (nextPost) {
-        const refusal = await sendPost(services, userId, nextPost.request);
-        if (refusal) onRefusal(refusal);
+        await sendPost(services, userId, nextPost.request, handlers);
       } else {
         return;
       }

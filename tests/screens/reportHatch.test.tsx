@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { requestTestUser } from '@/dev/scenario';
@@ -21,6 +23,7 @@ import {
 } from '@/tests/helpers/reports';
 
 const REPORT_MARKER = 'Guide report: Caddisfly adult';
+const POLL_INTERVAL_MS = 20;
 
 function renderForm(options = {}) {
   return renderApp('/report', { login: 'guide', isOnline: false, ...options });
@@ -34,6 +37,55 @@ async function queueReport() {
 
 async function readQueuedRequest({ services, userId }) {
   return (await readReportQueue(services.storage, userId)).posts[0].request;
+}
+
+/** Queues a report offline, and opens its sheet on the map. */
+async function openQueuedReport() {
+  const guide = await connectReportClient();
+  const location = await reserveReportArea();
+  const app = await renderForm({ login: guide.login, location });
+  await queueReport();
+  await app.restartApp('/map');
+  return { ...app, guide, sheet: await openSheet(REPORT_MARKER) };
+}
+
+function waitUntilPosted(sheet) {
+  return waitFor(() =>
+    expect(sheet.queryAllByText('Waiting to post').length).toBe(0)
+  );
+}
+
+function failReportReads() {
+  const realFetch = globalThis.fetch;
+  return jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, options) =>
+      String(url).includes(':runAggregationQuery')
+        ? Promise.reject(new TypeError('Network request failed'))
+        : realFetch(url, options)
+    );
+}
+
+/** The first read of the reports runs before the post, and its response arrives after it. */
+function delayFirstReportRead({ services, userId }) {
+  const realFetch = globalThis.fetch;
+  let isFirstReadDone = false;
+
+  return jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async (url, options) => {
+      if (String(url).endsWith('/postReport')) {
+        while (!isFirstReadDone) await setTimeout(POLL_INTERVAL_MS);
+      }
+      const response = await realFetch(url, options);
+      if (String(url).includes('/documents:runQuery') && !isFirstReadDone) {
+        isFirstReadDone = true;
+        while ((await readReportQueue(services.storage, userId)).posts.length) {
+          await setTimeout(POLL_INTERVAL_MS);
+        }
+      }
+      return response;
+    });
 }
 
 describe('form', () => {
@@ -187,24 +239,30 @@ describe('queue', () => {
   });
 
   test('a report written offline is posted once on reconnect', async () => {
-    const guide = await connectReportClient();
-    const location = await reserveReportArea();
-    const { restartApp, setOnline } = await renderForm({
-      login: guide.login,
-      location,
-    });
-    await queueReport();
-    await restartApp('/map');
-    const sheet = await openSheet(REPORT_MARKER);
+    const { guide, setOnline, sheet } = await openQueuedReport();
 
     await setOnline(true);
 
-    await waitFor(() =>
-      expect(sheet.queryAllByText('Waiting to post').length).toBe(0)
-    );
+    await waitUntilPosted(sheet);
     expect(await guide.readOwnReports()).toMatchObject([
       { insectId: 'caddis' },
     ]);
+  });
+
+  test.each([
+    ['an earlier read resolves after the post', delayFirstReportRead],
+    ['the read after the post fails', failReportReads],
+  ])('a posted report stays on the map when %s', async (_case, mockFetch) => {
+    const app = await openQueuedReport();
+    const fetchSpy = mockFetch(app);
+    try {
+      await app.setOnline(true);
+
+      await waitUntilPosted(app.sheet);
+      expect(listMarkerLabels()).toContain(REPORT_MARKER);
+    } finally {
+      fetchSpy.mockRestore();
+    }
   });
 
   test('a revoked guide is told that the report was refused', async () => {

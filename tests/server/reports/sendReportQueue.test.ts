@@ -17,7 +17,11 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 const sendQueue = (firebase = guide) =>
-  sendReportQueue({ firebase, storage }, guide.userId, jest.fn());
+  sendReportQueue({ firebase, storage }, guide.userId, {
+    onPosted: jest.fn(),
+    onWithdrawn: jest.fn(),
+    onRefused: jest.fn(),
+  });
 
 async function queuePost(changes = {}) {
   const request = createReportRequest(changes);
