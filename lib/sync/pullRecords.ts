@@ -35,11 +35,19 @@ async function pullCollection(
     ]);
   }
 
+  async function rereadOverlap(storedCursor: PullCursor): Promise<void> {
+    let cursor = rewindCursor(storedCursor);
+    while (cursor.seconds <= storedCursor.seconds) {
+      const page = await readPage(cursor);
+      await commitPage(page, storedCursor);
+      if (page.length < PULL_PAGE_SIZE) return;
+      cursor = page[page.length - 1].cursor;
+    }
+  }
+
   const storedCursor = partition.cursors.get(collection);
   let page = await readPage(storedCursor);
-  if (storedCursor && page.length > 0) {
-    await commitPage(await readPage(rewindCursor(storedCursor)), storedCursor);
-  }
+  if (storedCursor && page.length > 0) await rereadOverlap(storedCursor);
   while (page.length > 0) {
     const { cursor } = page[page.length - 1];
     await commitPage(page, cursor);

@@ -7,7 +7,7 @@ export function createRefusal() {
 }
 
 /** Firestore in memory, with the last-write-wins rule. It also refuses each record in `refusedIds`. */
-export function createFakeRemoteRecords() {
+export function createFakeRemoteRecords({ writesPerSecond = 1 } = {}) {
   // Insertion order is write order.
   const documents = new Map();
   const refusedIds = new Set();
@@ -37,7 +37,11 @@ export function createFakeRemoteRecords() {
         documents.set(path, {
           path,
           fields,
-          cursor: { seconds: writeCount, nanoseconds: 0, id: fields.id },
+          cursor: {
+            seconds: writeCount / writesPerSecond,
+            nanoseconds: 0,
+            id: fields.id,
+          },
         });
       }
     },

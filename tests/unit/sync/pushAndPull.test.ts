@@ -4,7 +4,10 @@ import {
   syncInOrder,
   USER_ID,
 } from '@/tests/helpers/sync/createDevice';
-import { createRefusal } from '@/tests/helpers/sync/fakeRemoteRecords';
+import {
+  createFakeRemoteRecords,
+  createRefusal,
+} from '@/tests/helpers/sync/fakeRemoteRecords';
 import { createCatchInputs } from '@/tests/helpers/sync/sampleRecords';
 
 let device;
@@ -127,6 +130,21 @@ describe('pull', () => {
     expect(secondDevice.getCatch('catch-1')).toEqual(
       device.getCatch('catch-1')
     );
+  });
+
+  it('recovers a document behind the cursor when the overlap spans several pages', async () => {
+    const remoteRecords = createFakeRemoteRecords({ writesPerSecond: 100 });
+    const writer = await createDevice({ remoteRecords });
+    await writer.records.getState().saveRecords(createCatchInputs(300));
+    await writer.syncNow();
+    const reader = await createSecondDevice(writer);
+    const lastCursor = writer.getPartition().cursors.get('catches');
+    reader.getPartition().cursors.set('catches', lastCursor);
+
+    await writer.saveCatch({ id: 'latest-catch' });
+    await syncInOrder(writer, reader);
+
+    expect(reader.listCatches()).toHaveLength(301);
   });
 
   it('repeats a page that a full disk could not store', async () => {
