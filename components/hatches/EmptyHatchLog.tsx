@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTabBarInset } from '@/components/navigation/tabBarLayout';
-import { FEATURE_DESCRIPTIONS } from '@/components/subscription/featureDescriptions';
-import { openPaywall } from '@/components/subscription/openPaywall';
-import { Button } from '@/components/ui/Button';
+import { LockedCard } from '@/components/subscription/LockedCard';
 import { RecordsGate } from '@/components/ui/RecordsGate';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StateView } from '@/components/ui/StateView';
 import { useEntitlement } from '@/hooks/useEntitlement';
+
+import { ExampleHatch } from './ExampleHatch';
 
 /** Also covers loading and a failed load, during which there are no records. */
 export function EmptyHatchLog(): ReactElement {
@@ -18,25 +18,22 @@ export function EmptyHatchLog(): ReactElement {
   return (
     <ScrollContent bottomInset={tabBarInset}>
       <RecordsGate subject="your hatches">
-        <StateView
-          scene="empty-hatch-log"
-          title={isUnlocked ? 'No hatches yet' : 'Keep every hatch'}
-          message="Save what you identify, and next season you'll know what to tie on."
-        >
-          {isUnlocked ? (
-            <Button
-              label="Identify an insect"
-              onPress={() => router.push('/identify')}
-            />
-          ) : (
-            <Button
-              label={FEATURE_DESCRIPTIONS.hatchLog.unlockLabel}
-              icon="lock-open-variant-outline"
-              variant="accent"
-              onPress={() => openPaywall('hatchLog')}
-            />
-          )}
-        </StateView>
+        {isUnlocked ? (
+          <StateView
+            scene="empty-hatch-log"
+            title="No hatches yet"
+            message="Save what you identify, and next season you'll know what to tie on."
+            action={{
+              label: 'Identify an insect',
+              onPress: () => router.push('/identify'),
+            }}
+          />
+        ) : (
+          <>
+            <LockedCard feature="hatchLog" />
+            <ExampleHatch />
+          </>
+        )}
       </RecordsGate>
     </ScrollContent>
   );

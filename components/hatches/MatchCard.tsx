@@ -9,13 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { PRESENTATION_LABELS, RISE_LABELS } from '@/lib/domain/angling';
 import type { FlyInventory } from '@/lib/domain/flyBox/flyInventory';
-import type { Match } from '@/lib/domain/records/hatch';
 import { formatAtOffset } from '@/lib/domain/time';
+import type { RecordFields } from '@/lib/storage/recordChanges';
 
 import { MatchFlyTile } from './MatchFlyTile';
 
 interface Props {
-  match: Match;
+  match: RecordFields<'matches'>;
   inventory: FlyInventory;
   hasLatestBadge: boolean;
 }

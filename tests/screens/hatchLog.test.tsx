@@ -104,6 +104,14 @@ describe('the list', () => {
       await screen.findByRole('button', { name: 'Unlock the Hatch Log' })
     ).toBeOnTheScreen();
   });
+
+  test('shows a free user an example entry with matched flies', async () => {
+    await renderApp('/journal', { isOnline: false });
+
+    expect(
+      await screen.findByRole('button', { name: /^Sparkle Dun/ })
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('the detail', () => {
