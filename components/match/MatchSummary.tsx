@@ -54,7 +54,7 @@ export function MatchSummary({
         onPress={() => openInsectPage(specimen)}
         className={clsx(
           'overflow-hidden rounded-t-card py-1 pl-4 pr-2',
-          !isLargeText && 'flex-row items-center'
+          !isLargeText && 'flex-row items-center gap-2'
         )}
       >
         <Gradient name="illustration" />

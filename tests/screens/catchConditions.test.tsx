@@ -47,7 +47,7 @@ test('Retry fills the fields whose feed failed', async () => {
   expect(screen.getByLabelText('Flow: Unavailable')).toBeOnTheScreen();
 
   await setFeedFailure(area, 'usgs', null);
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(await screen.findByLabelText('Flow: Auto')).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ export function AutoFillBanner({
 }: Props): ReactElement | null {
   if (status === 'complete') return null;
   const actions: Partial<Record<AutoFillStatus, Action>> = {
-    incomplete: { label: 'Retry', onPress: onRetry },
+    incomplete: { label: 'Try again', onPress: onRetry },
     signedOut: onSignIn && { label: 'Sign in', onPress: onSignIn },
   };
   return <Banner {...BANNERS[status]} action={actions[status]} />;
