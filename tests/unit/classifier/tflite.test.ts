@@ -17,7 +17,7 @@ function buildModel(shape, buildOutput) {
     name: 'input',
     type: TensorType.uint8,
     shape,
-    quantization: { scale: 1, zeroPoint: 0 },
+    quantization: { scales: [1], zeroPoint: 0 },
   };
   return writeGraph({
     inputs: [input],

@@ -8,20 +8,21 @@ import { createClassifier } from '@/lib/classifier/classifier';
 import { MAX_IMAGE_SIDE } from '@/lib/classifier/imageSize';
 import type { LoadedModel } from '@/lib/services/modelRuntime';
 
-import { type ClassName, isAquatic } from '../data/classes';
+import { isAquatic } from '../data/classes';
 import { blurPhoto } from '../data/examples';
 import type { Photo } from '../data/photoIndex';
 import { isRepresentative } from '../data/sources';
 import { isTestPhoto } from '../data/split';
+import { mapWithProgress } from '../progress';
 import type { Prediction } from './metrics';
 
 export const HEAVY_BLUR_SIGMA_FRACTION = 0.015;
 
-/** Classifies each test photo, and a blurred copy of each aquatic one. */
-export async function predictTestSplit(
+async function predictImage(
   model: LoadedModel,
-  photos: Photo[]
-): Promise<Prediction[]> {
+  uri: string
+): Promise<Omit<Prediction, 'photo' | 'expectedClass'>> {
+  // A classifier serializes its passes, so each image has its own.
   const options = {
     model,
     manifest: bundledManifest,
@@ -34,29 +35,36 @@ export async function predictTestSplit(
     allowEarlyExit: false,
   });
 
-  async function predictImage(
-    photo: Photo,
-    uri: string,
-    expectedClass: ClassName
-  ): Promise<Prediction> {
-    const image = await sharpImageEditor.normalizeImage(uri, MAX_IMAGE_SIDE);
-    const result = await device.classifyImage(image);
-    const secondOpinion = result.isConfident
-      ? undefined
-      : await server.classifyImage(image);
-    return { photo, expectedClass, ...result, secondOpinion };
-  }
+  const image = await sharpImageEditor.normalizeImage(uri, MAX_IMAGE_SIDE);
+  const result = await device.classifyImage(image);
+  const secondOpinion = result.isConfident
+    ? undefined
+    : await server.classifyImage(image);
+  return { ...result, secondOpinion };
+}
 
-  const predictions: Prediction[] = [];
-  for (const photo of photos.filter(isTestPhoto).filter(isRepresentative)) {
-    predictions.push(
-      await predictImage(photo, photo.absolutePath, photo.className)
-    );
-    if (!isAquatic(photo.className)) continue;
-    const jpeg = await blurPhoto(photo, HEAVY_BLUR_SIGMA_FRACTION);
-    predictions.push(
-      await predictImage(photo, createJpegDataUri(jpeg), 'blurred')
-    );
-  }
-  return predictions;
+async function predictPhoto(
+  model: LoadedModel,
+  photo: Photo
+): Promise<Prediction[]> {
+  const original = await predictImage(model, photo.absolutePath);
+  const prediction = { photo, expectedClass: photo.className, ...original };
+  if (!isAquatic(photo.className)) return [prediction];
+
+  const jpeg = await blurPhoto(photo, HEAVY_BLUR_SIGMA_FRACTION);
+  const blurred = await predictImage(model, createJpegDataUri(jpeg));
+  return [prediction, { photo, expectedClass: 'blurred', ...blurred }];
+}
+
+/** Classifies each test photo, and a blurred copy of each aquatic one. `model` must accept concurrent runs. */
+export async function predictTestSplit(
+  model: LoadedModel,
+  photos: Photo[]
+): Promise<Prediction[]> {
+  const predictions = await mapWithProgress(
+    'Test photos',
+    photos.filter(isTestPhoto).filter(isRepresentative),
+    (photo) => predictPhoto(model, photo)
+  );
+  return predictions.flat();
 }

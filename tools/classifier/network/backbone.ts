@@ -5,6 +5,7 @@ import path from 'node:path';
 import { computeSha256 } from '@/functions/src/shared/computeSha256';
 
 import { CACHE_DIRECTORY } from '../paths';
+import { convertToInt8 } from '../tflite/convertToInt8';
 import { readGraph } from '../tflite/readGraph';
 import type { Graph } from '../tflite/schema';
 
@@ -27,7 +28,7 @@ function downloadBackbone(): void {
   execFileSync('tar', ['-xzf', archiveName, PATH_IN_ARCHIVE], options);
 }
 
-/** Returns Inception v3 (ImageNet, uint8), downloading it on first use. */
+/** Returns Inception v3 (ImageNet) as an int8 graph, downloading it on first use. */
 export function loadBackbone(): Graph {
   const filePath = path.join(CACHE_DIRECTORY, PATH_IN_ARCHIVE);
   if (!existsSync(filePath)) downloadBackbone();
@@ -38,5 +39,5 @@ export function loadBackbone(): Graph {
       `SHA-256 of ${filePath} is ${sha256}, expected ${EXPECTED_SHA256}`
     );
   }
-  return readGraph(bytes);
+  return convertToInt8(readGraph(bytes));
 }

@@ -16,9 +16,9 @@ import { TableReader } from './tableReader';
 
 function readQuantization(tensor: TableReader): GraphTensor['quantization'] {
   const table = tensor.readTable(TensorField.quantization);
-  const scale = table?.readFloat32s(QuantizationField.scale).at(0);
+  const scales = table?.readFloat32s(QuantizationField.scale) ?? [];
   const zeroPoint = table?.readInt64s(QuantizationField.zeroPoint).at(0) ?? 0;
-  return scale === undefined ? undefined : { scale, zeroPoint };
+  return scales.length === 0 ? undefined : { scales, zeroPoint };
 }
 
 function readTensor(tensor: TableReader, buffers: TableReader[]): GraphTensor {

@@ -1,9 +1,9 @@
 /**
  * The subset of the TensorFlow Lite FlatBuffers schema (version 3) that the
- * classifier needs. Every operator is used at version 1.
+ * classifier needs.
  */
 
-export const TensorType = { float32: 0, int32: 2, uint8: 3 } as const;
+export const TensorType = { float32: 0, int32: 2, uint8: 3, int8: 9 } as const;
 
 export const Opcode = {
   add: 0,
@@ -21,7 +21,17 @@ export const Opcode = {
   div: 42,
   sum: 74,
   sqrt: 75,
+  quantize: 114,
 } as const;
+
+/** The operator versions that an int8 input needs. Every other case is version 1. */
+export const INT8_OPERATOR_VERSIONS: Partial<Record<number, number>> = {
+  [Opcode.averagePool2d]: 2,
+  [Opcode.concatenation]: 2,
+  [Opcode.conv2d]: 3,
+  [Opcode.dequantize]: 2,
+  [Opcode.maxPool2d]: 2,
+};
 
 export type ScalarType = 'int8' | 'int32';
 
@@ -65,7 +75,11 @@ export const ModelField = {
   subgraphs: 2,
   buffers: 4,
 } as const;
-export const OperatorCodeField = { deprecatedCode: 0, code: 3 } as const;
+export const OperatorCodeField = {
+  deprecatedCode: 0,
+  version: 2,
+  code: 3,
+} as const;
 export const SubgraphField = {
   tensors: 0,
   inputs: 1,
@@ -89,11 +103,18 @@ export const OperatorField = {
 } as const;
 export const BufferField = { data: 0 } as const;
 
+/** A stored integer `q` stands for `scale * (q - zeroPoint)`. */
+export interface Quantization {
+  /** One scale for the tensor, or one per index of its first dimension. */
+  scales: number[];
+  zeroPoint: number;
+}
+
 export interface GraphTensor {
   name: string;
   type: number;
   shape: number[];
-  quantization?: { scale: number; zeroPoint: number };
+  quantization?: Quantization;
   /** The bytes of a constant tensor. */
   data?: Uint8Array;
   /** The operator that computes the tensor; absent for constants and inputs. */

@@ -6,13 +6,16 @@ import {
   type Graph,
   type GraphOperator,
   type GraphTensor,
+  INT8_OPERATOR_VERSIONS,
   ModelField,
   OperatorCodeField,
   OperatorField,
   OPTIONS_LAYOUTS,
+  type Quantization,
   QuantizationField,
   SubgraphField,
   TensorField,
+  TensorType,
 } from './schema';
 import {
   type TableField,
@@ -25,20 +28,37 @@ const SCHEMA_VERSION = 3;
 const FILE_IDENTIFIER = 'TFL3';
 const ABSENT = 0;
 
-function writeQuantization(builder: Builder, tensor: GraphTensor): Offset {
-  if (!tensor.quantization) return ABSENT;
-  const scales = Float32Array.of(tensor.quantization.scale);
-  const zeroPoints = BigInt64Array.of(BigInt(tensor.quantization.zeroPoint));
-  return writeTable(builder, [
-    [QuantizationField.scale, 'offset', writeScalars(builder, scales)],
-    [QuantizationField.zeroPoint, 'offset', writeScalars(builder, zeroPoints)],
-  ]);
+/** The returned function shares equal zero point vectors, which saves 0.3 MB in the classifier. */
+function createQuantizationWriter(
+  builder: Builder
+): (quantization: Quantization) => Offset {
+  const zeroPointVectors = new Map<string, Offset>();
+
+  return ({ scales, zeroPoint }) => {
+    const key = `${scales.length} ${zeroPoint}`;
+    const zeroPoints =
+      zeroPointVectors.get(key) ??
+      writeScalars(
+        builder,
+        new BigInt64Array(scales.length).fill(BigInt(zeroPoint))
+      );
+    zeroPointVectors.set(key, zeroPoints);
+    return writeTable(builder, [
+      [
+        QuantizationField.scale,
+        'offset',
+        writeScalars(builder, Float32Array.from(scales)),
+      ],
+      [QuantizationField.zeroPoint, 'offset', zeroPoints],
+    ]);
+  };
 }
 
 function writeTensor(
   builder: Builder,
   tensor: GraphTensor,
-  bufferIndex: number
+  bufferIndex: number,
+  quantizationTable: Offset
 ): Offset {
   const shape = Int32Array.from(tensor.shape);
   return writeTable(builder, [
@@ -46,7 +66,7 @@ function writeTensor(
     [TensorField.type, 'int8', tensor.type],
     [TensorField.buffer, 'int32', bufferIndex],
     [TensorField.name, 'offset', builder.createString(tensor.name)],
-    [TensorField.quantization, 'offset', writeQuantization(builder, tensor)],
+    [TensorField.quantization, 'offset', quantizationTable],
   ]);
 }
 
@@ -56,9 +76,22 @@ function writeBuffer(builder: Builder, data?: Uint8Array): Offset {
   ]);
 }
 
-function writeOperatorCode(builder: Builder, opcode: number): Offset {
+function getOperatorVersion(tensors: GraphTensor[], opcode: number): number {
+  const hasInt8Input = tensors.some(
+    ({ producer }) =>
+      producer?.opcode === opcode && producer.inputs[0].type === TensorType.int8
+  );
+  return hasInt8Input ? (INT8_OPERATOR_VERSIONS[opcode] ?? 1) : 1;
+}
+
+function writeOperatorCode(
+  builder: Builder,
+  opcode: number,
+  version: number
+): Offset {
   return writeTable(builder, [
     [OperatorCodeField.deprecatedCode, 'int8', opcode],
+    [OperatorCodeField.version, 'int32', version],
     [OperatorCodeField.code, 'int32', opcode],
   ]);
 }
@@ -80,6 +113,7 @@ function writeOptions(builder: Builder, operator: GraphOperator): TableField[] {
 /** Serializes `graph` as a `.tflite` file, without its unreachable tensors. */
 export function writeGraph(graph: Graph): Uint8Array {
   const builder = new Builder();
+  const writeQuantization = createQuantizationWriter(builder);
   const tensors = listTensors(graph);
   // Buffer 0 is the empty buffer that all computed tensors refer to.
   const buffers = [undefined, ...tensors.flatMap(({ data }) => data ?? [])];
@@ -102,9 +136,16 @@ export function writeGraph(graph: Graph): Uint8Array {
   }
 
   const bufferTables = buffers.map((data) => writeBuffer(builder, data));
-  const codeTables = opcodes.map((code) => writeOperatorCode(builder, code));
+  const codeTables = opcodes.map((code) =>
+    writeOperatorCode(builder, code, getOperatorVersion(tensors, code))
+  );
   const tensorTables = tensors.map((tensor) =>
-    writeTensor(builder, tensor, buffers.indexOf(tensor.data))
+    writeTensor(
+      builder,
+      tensor,
+      buffers.indexOf(tensor.data),
+      tensor.quantization ? writeQuantization(tensor.quantization) : ABSENT
+    )
   );
   const operatorTables = tensors.flatMap((tensor) =>
     tensor.producer ? writeOperator(tensor.producer, tensor) : []
